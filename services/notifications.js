@@ -1,0 +1,47 @@
+/** What reminders need besides scheduling: presentation, channel, permission state and taps. */
+import { sendIntent } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+export const REMINDER_CHANNEL_ID = 'reminders';
+
+const ANDROID_12_API_LEVEL = 31;
+const hasExactAlarmSetting = Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
+
+// Without a handler nothing shows in the foreground, and without sound Android shows no banner.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+export const notifications = {
+  /** Creates or renames the Android channel, which the permission prompt needs. No-op on iOS. */
+  createChannel: (name) =>
+    Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+    }),
+
+  isPermissionGranted: async () => canNotify(await Notifications.getPermissionsAsync()),
+
+  subscribeToTaps(listener) {
+    const subscription = Notifications.addNotificationResponseReceivedListener(() => listener());
+    return () => subscription.remove();
+  },
+
+  dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
+
+  /** Until the user allows exact alarms there, Android may deliver a reminder an hour late. */
+  openExactAlarmSettings: hasExactAlarmSetting
+    ? () => sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    : null,
+};
+
+/** iOS delivers under provisional authorization, although `granted` is false then. */
+export function canNotify({ granted, ios }) {
+  return granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+}
