@@ -1,0 +1,20 @@
+/** Checks that several field readers apply, because an empty field is better than a wrong one. */
+
+const SENTENCE_ENDING = /니다|[세해어아에예려네게]요/;
+const INSTRUCTION_WORD =
+  /(?:^| )(?:기재|포함|이상|필수|언급|삽입|작성|참고|확인|없음|불가)(?![가-힣])/;
+
+/** Returns the value that all `candidates` have, or undefined if there is none or they differ. */
+export function getUniqueValue(candidates) {
+  return new Set(candidates).size === 1 ? candidates[0] : undefined;
+}
+
+/** Like `getUniqueValue`, for the first of `candidateLists` that is not empty. */
+export function getPreferredValue(...candidateLists) {
+  return getUniqueValue(candidateLists.find((candidates) => candidates.length > 0) ?? []);
+}
+
+/** True for a sentence or an instruction, which is never a name or a keyword. */
+export function isProse(text) {
+  return SENTENCE_ENDING.test(text) || INSTRUCTION_WORD.test(text);
+}

@@ -1,0 +1,80 @@
+/** Reads the benefit and the payback, and tells them from money that the blogger would pay. */
+import { parseAmount } from '@/domain/amount';
+import { getPreferredValue } from './candidates';
+import { getLines } from './sections';
+
+/** `3만 5천원` and `3만 상당`; `38,700원`; `₩45,000`. `parseAmount` decides which are valid. */
+const AMOUNT_WITH_UNITS = /(?:\d[\d,.]{0,6} ?[만천백] ?){1,3}(?:[\d,]{0,5} ?원|(?=상당))/;
+const AMOUNT_IN_DIGITS = /\d[\d,.]{2,12} ?원/;
+const AMOUNT_WITH_SIGN = /[₩\\] ?\d[\d,.]{1,12}\d/;
+/** Rejects a part of a longer number, and the upper bound of a range such as `3~5만원`. */
+const AMOUNT_START = /(?<![\d만천백억]|\d[,.]|[\d만] ?~ ?|[\d만]-)/;
+const AMOUNT_FORMATS = [AMOUNT_WITH_UNITS, AMOUNT_IN_DIGITS, AMOUNT_WITH_SIGN];
+const AMOUNT = new RegExp(
+  `${AMOUNT_START.source}(?:${AMOUNT_FORMATS.map((format) => format.source).join('|')})`,
+  'g',
+);
+
+/** A parenthesis that starts with a number, as in `예약금(2만원)`, stays in its clause. */
+const CLAUSE_BOUNDARY = /[,.!] |[/|*)]|\((?!\d)/;
+const CONTEXT_LENGTH = 15;
+
+const PENALTY = /위약금|[페패]널티|청구|배상|변상|부과|차감|노쇼|미작성|미등록|않으면/;
+const CONDITIONAL_PRIZE = /우수|베스트 ?리뷰|추첨|가입|초대 ?시/;
+const EXPENSE = /예약금|보증금|(?:배송|택배|재료|주차|입장|발렛)[비료]|부담|초과|추가|별도|이상/;
+const CASH_REWARD = /페이백|캐시백|환급|원고료|포인트/;
+const PAYBACK_BEFORE = /(?:페이백|캐시백|환급)(?: ?금액?)?[은는]?[ :(]{0,3}$/;
+const PAYBACK_AFTER = /^[을이은]? ?(?:전액 )?(?:페이백|캐시백|환급)/;
+const VOUCHER = '(?:식사|이용|체험|시술|숙박|상품|금액)권';
+const BENEFIT_BEFORE = new RegExp(`${VOUCHER}[ :(]{0,3}$`);
+const BENEFIT_AFTER = new RegExp(`^(?:권| ?상당| ?어치| ?[가-힣]{0,4} ?${VOUCHER})`);
+const TOTAL_BEFORE = /(?:총|총액|합계)[ :]{0,3}$/;
+
+function findClauseAmounts(clause) {
+  const hasExpense = EXPENSE.test(clause);
+  const hasCashReward = CASH_REWARD.test(clause);
+  return [...clause.matchAll(AMOUNT)].map((match) => {
+    const endIndex = match.index + match[0].length;
+    const textBefore = clause.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
+    const textAfter = clause.slice(endIndex, endIndex + CONTEXT_LENGTH);
+    const isNamedPayback = PAYBACK_BEFORE.test(textBefore) || PAYBACK_AFTER.test(textAfter);
+    const isNamedBenefit = BENEFIT_BEFORE.test(textBefore) || BENEFIT_AFTER.test(textAfter);
+
+    let role = 'unspecified';
+    if (isNamedPayback && !hasExpense) role = 'payback';
+    else if (isNamedBenefit) role = 'benefit';
+    else if (hasExpense) role = 'expense';
+    else if (hasCashReward) role = 'cashReward';
+    return { value: parseAmount(match[0]), role, isTotal: TOTAL_BEFORE.test(textBefore) };
+  });
+}
+
+function findAmounts(lines, roles) {
+  return lines
+    .flatMap((line) => line.split(CLAUSE_BOUNDARY))
+    .filter((clause) => clause !== '' && !PENALTY.test(clause) && !CONDITIONAL_PRIZE.test(clause))
+    .flatMap(findClauseAmounts)
+    .filter(({ value, role }) => value !== null && roles.includes(role));
+}
+
+/** Several amounts can be parts or alternatives, so only a stated total resolves them. */
+function selectAmount(labelledAmounts, unlabelledAmounts) {
+  const amounts = labelledAmounts.length > 0 ? labelledAmounts : unlabelledAmounts;
+  return getPreferredValue(
+    amounts.filter(({ isTotal }) => isTotal).map(({ value }) => value),
+    amounts.map(({ value }) => value),
+  );
+}
+
+export function readAmounts({ lines, sections }) {
+  return {
+    benefitValue: selectAmount(
+      findAmounts(getLines(sections, 'benefit', 'productName'), ['benefit', 'unspecified']),
+      findAmounts(lines, ['benefit']),
+    ),
+    paybackAmount: selectAmount(
+      findAmounts(getLines(sections, 'payback'), ['payback', 'cashReward', 'unspecified']),
+      findAmounts(lines, ['payback']),
+    ),
+  };
+}

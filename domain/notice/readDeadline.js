@@ -1,0 +1,74 @@
+/** Picks the review deadline among a notice's dates, by its label or by the sentence around it. */
+import { getPreferredValue } from './candidates';
+import { OTHER_ACTIVITY_WORDS, REVIEW_WORDS } from './labels';
+import { findPeriods, resolveEndDate } from './periods';
+
+const DATE_KINDS = ['deadline', 'reviewPeriod', 'otherDate'];
+/** What may precede a date in a label's value: punctuation, or a start such as `선정일 ~`. */
+const VALUE_PREFIX = /^(?:[가-힣 ]{1,10}(?:~|부터))?[\s~|/,'*([]{0,5}$/;
+const STARTS_WITH_WORD = /^ ?[가-힣]/;
+
+const DUE_MARKER = /^[ '*\])]{0,3}(?:전?까지|마감)/;
+const CLAUSE_BOUNDARY = /[,.!?/|]/;
+const ACTIVITY_WORDS = [...OTHER_ACTIVITY_WORDS, ...REVIEW_WORDS, '답장', '연락', '입력'];
+/** An activity and its topic particle, if any. `리뷰어`, `리뷰노트` and `원고료` are not activities. */
+const ACTIVITY = new RegExp(`(${ACTIVITY_WORDS.join('|')})(?!어|노트|플레이스|료)([은는])?`, 'g');
+
+/** The periods at the start of a value, without those in a remark or a sentence after them. */
+function findLeadingPeriods(lines) {
+  const periods = findPeriods(lines.join('\n'));
+  const remarkIndex = periods.findIndex(
+    ({ textBefore, textAfter }, index) =>
+      !VALUE_PREFIX.test(textBefore) ||
+      (index > 0 && textBefore === '\n' && STARTS_WITH_WORD.test(textAfter)),
+  );
+  return remarkIndex === -1 ? periods : periods.slice(0, remarkIndex);
+}
+
+/** A copied table lists n labels and then n values. A label with its own value is the case n = 1. */
+function findLabelledPeriods(sections) {
+  const periodsByKind = { deadline: [], reviewPeriod: [], otherDate: [] };
+  let pendingKinds = [];
+  for (const { kind, lines } of sections) {
+    if (!DATE_KINDS.includes(kind)) {
+      pendingKinds = [];
+      continue;
+    }
+    pendingKinds.push(kind);
+    if (lines.length === 0) continue;
+
+    const periods = findLeadingPeriods(lines);
+    if (periods.length === pendingKinds.length) {
+      pendingKinds.forEach((labelKind, index) => periodsByKind[labelKind].push(periods[index]));
+    }
+    pendingKinds = [];
+  }
+  return periodsByKind;
+}
+
+function findActivities(clause) {
+  return [...clause.matchAll(ACTIVITY)].map(([, word, particle]) => ({
+    word,
+    isTopic: particle !== undefined,
+  }));
+}
+
+/** True for `후기는 3/21까지` and `3/21까지 리뷰 등록`, and false for `3/14까지 방문 후 리뷰`. */
+function isReviewDueDate({ textBefore, textAfter }) {
+  if (!DUE_MARKER.test(textAfter)) return false;
+  const preceding = findActivities(textBefore.split(CLAUSE_BOUNDARY).pop()).pop();
+  const [following] = findActivities(textAfter.split(CLAUSE_BOUNDARY)[0]);
+  const belongsToFollowing = following && !following.isTopic && !preceding?.isTopic;
+  return REVIEW_WORDS.includes((belongsToFollowing ? following : preceding)?.word);
+}
+
+export function readDeadline({ lines, sections }, today) {
+  const resolveEndDates = (periods) =>
+    periods.map((period) => resolveEndDate(period, today)).filter(Boolean);
+  const { deadline, reviewPeriod } = findLabelledPeriods(sections);
+  return getPreferredValue(
+    resolveEndDates(deadline),
+    resolveEndDates(reviewPeriod),
+    resolveEndDates(lines.flatMap(findPeriods).filter(isReviewDueDate)),
+  );
+}
