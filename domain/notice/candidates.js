@@ -1,8 +1,8 @@
-/** Checks that several field readers apply, because an empty field is better than a wrong one. */
+/** Narrows the candidates for a field, because an empty field is better than a wrong one. */
 
-const SENTENCE_ENDING = /니다|[세해어아에예려네게]요/;
+const SENTENCE_ENDING = /니다|[세해어아에예려네게돼]요|이[고구]요/;
 const INSTRUCTION_WORD =
-  /(?:^| )(?:기재|포함|이상|필수|언급|삽입|작성|참고|확인|없음|불가)(?![가-힣])/;
+  /(?:^| )(?:기재|포함|이상|필수|언급|삽입|작성|참고|확인|없음|불가|반복|꼭|반드시)(?![가-힣])|본문|제목에/;
 
 /** Returns the value that all `candidates` have, or undefined if there is none or they differ. */
 export function getUniqueValue(candidates) {
@@ -12,6 +12,12 @@ export function getUniqueValue(candidates) {
 /** Like `getUniqueValue`, for the first of `candidateLists` that is not empty. */
 export function getPreferredValue(...candidateLists) {
   return getUniqueValue(candidateLists.find((candidates) => candidates.length > 0) ?? []);
+}
+
+/** Returns the elements of `items` before the first one that satisfies `predicate`. */
+export function takeUntil(items, predicate) {
+  const endIndex = items.findIndex(predicate);
+  return endIndex === -1 ? items : items.slice(0, endIndex);
 }
 
 /** True for a sentence or an instruction, which is never a name or a keyword. */

@@ -11,7 +11,9 @@ const UNKNOWN_LABEL = /^(?:[가-힣a-z ]{1,15}:(?!\/\/)|\[[^\]]{1,15}\]$)/i;
 
 const DEFINITIONS = new Map(
   [SPECIFIC_LABELS, GENERIC_LABELS, NOUN_LABELS].flatMap((table) =>
-    Object.entries(table).flatMap(([kind, names]) => names.map((name) => [name, { kind, table }])),
+    Object.entries(table).flatMap(([kind, names]) =>
+      names.map((name) => [name.replaceAll(' ', ''), { kind, table }]),
+    ),
   ),
 );
 const NAME_PREFIXES = new Set(

@@ -1,6 +1,6 @@
 /**
- * The labels that notices use, by the kind of value that follows. They are written in lower case
- * and without spaces. The kinds `otherDate`, `otherContact` and `text` fill no field by label:
+ * The labels that notices use, by the kind of value that follows. Matching ignores letter case
+ * and spaces. The kinds `otherDate`, `otherContact` and `text` fill no field by label:
  * they end the previous value, and keep `신청 마감일` from being read as `마감일`.
  */
 
@@ -14,12 +14,12 @@ function combineWords(...wordLists) {
 export const REVIEW_WORDS = ['리뷰', '후기', '포스팅', '콘텐츠', '컨텐츠', '원고', '업로드'];
 export const OTHER_ACTIVITY_WORDS = [
   ...['신청', '모집', '접수', '선정', '당첨', '발표', '방문', '예약', '사용', '이용', '유효'],
-  ...['배송', '발송', '수령', '구매', '주문', '회신', '취소', '초안', '영수증리뷰', '구매평'],
+  ...['배송', '발송', '수령', '구매', '주문', '회신', '취소', '초안', '영수증 리뷰', '구매평'],
 ];
 
 const SUBMIT_WORDS = ['등록', '작성', '제출', '업로드'];
 const DUE_WORDS = ['기한', ...combineWords(['마감'], ['', '일', '일자', '일시', '날짜', '기한'])];
-const DATE_WORDS = [...DUE_WORDS, '기간', '일', '일자', '날짜', '예정일', '가능기간'];
+const DATE_WORDS = [...DUE_WORDS, '기간', '일자', '날짜', '예정일', '가능기간'];
 const STORE_WORDS = ['매장', '업체', '가게'];
 const PHONE_WORDS = ['연락처', '전화', '전화번호'];
 const LINK_WORDS = ['링크', 'url', '주소', '페이지', '바로가기'];
@@ -33,8 +33,12 @@ export const SPECIFIC_LABELS = {
     ...combineWords(['체험', '방문'], ['&', '및', '/', '·'], ['리뷰'], ['', '기간', '등록기간']),
   ],
   otherDate: [
+    '발표일',
     ...combineWords([...OTHER_ACTIVITY_WORDS, '체험'], DATE_WORDS),
-    ...combineWords(['리뷰어', '인플루언서', '선정자', '당첨자', '결과', '캠페인결과'], ['발표']),
+    ...combineWords(
+      ['리뷰어', '인플루언서', '선정자', '당첨자', '결과', '캠페인결과'],
+      ['발표', '발표일'],
+    ),
     ...combineWords(['캠페인', '체험단', '리뷰어'], ['신청', '모집'], ['기간']),
   ],
   benefit: [
@@ -69,7 +73,7 @@ export const GENERIC_LABELS = {
     ...combineWords(SUBMIT_WORDS, ['기간']),
     ...combineWords(REVIEW_WORDS, SUBMIT_WORDS),
   ],
-  otherDate: ['발표'],
+  otherDate: ['발표', '선정일', '당첨일', '방문일', '발송일', '배송일'],
   benefit: ['제공', '혜택'],
   payback: combineWords(['페이백', '캐시백', '환급'], ['', '금', '액', '금액']),
   address: ['주소', '위치', '장소', '도로명주소', '오시는길'],

@@ -6,10 +6,11 @@ const STACKED_MARKS = /\p{M}{4,}/gu;
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 /** A bullet after text starts a new line, because some apps remove line breaks on copy. */
 const INLINE_BULLETS = /(\S) ?[■□●◆◇•※]/g;
+const PHONE_ICON = /[☎☏📞📱]\s{0,3}(?=[\p{Nd}+])/gu;
 const ARROWS = /[→⇒➔➜➡]/g;
 /** Keycaps, emoji, circled digits, shapes and fillers. NFKC would turn `①` into a digit. */
 const DECORATIONS =
-  /[\d#*]\u20e3|[\p{Extended_Pictographic}\p{Emoji_Modifier}\u2460-\u27bf※•\u2800\u3164]/gu;
+  /.\u20e3|[\p{Extended_Pictographic}\p{Emoji_Modifier}\u2460-\u27bf※•\u2800\u3164]/gu;
 const MIDDLE_DOTS = /[ㆍ・∙]/g;
 const TILDES = /[∼〜]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
@@ -30,6 +31,7 @@ function normalizeCharacters(text) {
     .replace(STACKED_MARKS, '')
     .replace(LINE_BREAKS, '\n')
     .replace(INLINE_BULLETS, '$1\n')
+    .replace(PHONE_ICON, ' tel ')
     .replace(ARROWS, '→')
     .replace(DECORATIONS, ' ')
     .replace(MIDDLE_DOTS, '·')
@@ -40,6 +42,7 @@ function normalizeCharacters(text) {
     .replace(OPENING_BRACKETS, '[')
     .replace(CLOSING_BRACKETS, ']')
     .replace(QUOTES, "'")
+    .replaceAll('**', '')
     .replaceAll('\t', ' | ')
     .replace(SPACES, ' ');
 }

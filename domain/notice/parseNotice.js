@@ -9,7 +9,7 @@ import { readAddress } from './readAddress';
 import { readAmounts } from './readAmounts';
 import { readDeadline } from './readDeadline';
 import { readLinks } from './readLinks';
-import { readNames } from './readNames';
+import { hasSeveralCampaigns, readNames } from './readNames';
 import { readNotes } from './readNotes';
 import { readPhones } from './readPhones';
 import { removeFooter, splitSections } from './sections';
@@ -17,6 +17,7 @@ import { removeFooter, splitSections } from './sections';
 export const MAX_NOTICE_LENGTH = 50_000;
 
 const CAMPAIGN_WORD = /체험단|체험권|캠페인|협찬|리뷰어|기자단|서포터즈|제공 ?내역/;
+const OTHER_MESSAGE_WORD = /\(광고\)|수신 ?거부|주문하신|주문 ?번호|적립금|참가비|회비|채용|과제/;
 const CAMPAIGN_KINDS = ['storeName', 'benefit', 'payback', 'keywords', 'deadline', 'reviewPeriod'];
 
 export class NoticeTooLongError extends Error {
@@ -27,8 +28,10 @@ export class NoticeTooLongError extends Error {
 }
 
 function readFields(notice, today) {
-  const { title, storeName } = readNames(notice);
   const { platform, campaignUrl, bookingUrl } = readLinks(notice);
+  if (hasSeveralCampaigns(notice)) return { platform };
+
+  const { title, storeName } = readNames(notice);
   const address = readAddress(notice);
   const notes = readNotes(notice);
   const campaignType = inferCampaignType(notice, address);
@@ -62,11 +65,12 @@ function keepValidFields(fields) {
 function isCampaignNotice({ lines, sections }, fields) {
   const { category, campaignType, ...statedFields } = fields;
   if (Object.keys(statedFields).length === 0) return false;
-  if (fields.platform || fields.deadline) return true;
+  if (fields.platform || lines.some((line) => CAMPAIGN_WORD.test(line))) return true;
+  if (lines.some((line) => OTHER_MESSAGE_WORD.test(line))) return false;
   const labelKinds = CAMPAIGN_KINDS.filter((kind) =>
     sections.some((section) => section.kind === kind),
   );
-  return labelKinds.length >= 2 || lines.some((line) => CAMPAIGN_WORD.test(line));
+  return fields.deadline !== undefined || labelKinds.length >= 2;
 }
 
 /**

@@ -15,7 +15,8 @@ const SLASHED_DATE = /(?:(?:20)?\d\d\/)?\d{1,2}\/\d{1,2}/;
 const HYPHENATED_DATE = /(?:20)?\d\d-\d{1,2}-\d{1,2}|\d\d-\d\d/;
 /** Rejects a part of a longer number, and quantities such as `2.5만` and `14일 이내`. */
 const DAY_END = /(?![./]?\d|[월만천원배주개점%]|일 ?(?:간|이내|동안))(?: ?일|\.)?/;
-const RANGE_SEPARATOR = /\s?(?:[~→-]|부터(?: ?~)?|에서)\s?/;
+/** `3/3부터 14일까지` ends on the 14th, but `3/3부터 14일` is a duration. */
+const RANGE_SEPARATOR = /\s?(?:[~→-]|부터(?! ?\d{1,2}일(?!까지))(?: ?~)?|에서)\s?/;
 
 const DATE_FORMATS = [KOREAN_DATE, DOTTED_DATE, SLASHED_DATE, HYPHENATED_DATE];
 const DATE = DATE_FORMATS.map((format) => format.source).join('|');

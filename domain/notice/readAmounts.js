@@ -17,42 +17,58 @@ const AMOUNT = new RegExp(
 
 /** A parenthesis that starts with a number, as in `예약금(2만원)`, stays in its clause. */
 const CLAUSE_BOUNDARY = /[,.!] |[/|*)]|\((?!\d)/;
-const CONTEXT_LENGTH = 15;
+const DIGIT = /\d/;
+const CONTEXT_LENGTH = 20;
 
 const PENALTY = /위약금|[페패]널티|청구|배상|변상|부과|차감|노쇼|미작성|미등록|않으면/;
 const CONDITIONAL_PRIZE = /우수|베스트 ?리뷰|추첨|가입|초대 ?시/;
-const EXPENSE = /예약금|보증금|(?:배송|택배|재료|주차|입장|발렛)[비료]|부담|초과|추가|별도|이상/;
+const DEPOSIT = /예약금|보증금/;
+const EXPENSE = /(?:배송|택배|재료|주차|입장|발렛)[비료]|부담|초과|추가|별도|이상/;
 const CASH_REWARD = /페이백|캐시백|환급|원고료|포인트/;
 const PAYBACK_BEFORE = /(?:페이백|캐시백|환급)(?: ?금액?)?[은는]?[ :(]{0,3}$/;
-const PAYBACK_AFTER = /^[을이은]? ?(?:전액 )?(?:페이백|캐시백|환급)/;
+const PAYBACK_AFTER = /^(?:[을이은]? ?|[가-힣 ]*전액 ?)(?:페이백|캐시백|환급)/;
 const VOUCHER = '(?:식사|이용|체험|시술|숙박|상품|금액)권';
 const BENEFIT_BEFORE = new RegExp(`${VOUCHER}[ :(]{0,3}$`);
-const BENEFIT_AFTER = new RegExp(`^(?:권| ?상당| ?어치| ?[가-힣]{0,4} ?${VOUCHER})`);
+const BENEFIT_AFTER = new RegExp(`^(?:권| ?(?:상당|어치|한도)| ?[가-힣]{0,4} ?${VOUCHER})`);
+const UNIT_PRICE_BEFORE = /(?:[2-9]인.*1인|[인개회]당|각) ?$/;
+const MINIMUM_SPEND_AFTER = /^ ?이상/;
 const TOTAL_BEFORE = /(?:총|총액|합계)[ :]{0,3}$/;
 
+/** The role of an amount that has no describing word next to it. */
+function getClauseRole(clause) {
+  if (DEPOSIT.test(clause)) return 'deposit';
+  if (EXPENSE.test(clause)) return 'expense';
+  return CASH_REWARD.test(clause) ? 'cashReward' : 'unspecified';
+}
+
+function getAmountRole(textBefore, textAfter, clauseRole) {
+  if (UNIT_PRICE_BEFORE.test(textBefore)) return 'unitPrice';
+  if (MINIMUM_SPEND_AFTER.test(textAfter)) return 'expense';
+  if (BENEFIT_BEFORE.test(textBefore) || BENEFIT_AFTER.test(textAfter)) return 'benefit';
+  const isPaidBack = PAYBACK_BEFORE.test(textBefore) || PAYBACK_AFTER.test(textAfter);
+  return isPaidBack && clauseRole !== 'deposit' ? 'payback' : clauseRole;
+}
+
 function findClauseAmounts(clause) {
-  const hasExpense = EXPENSE.test(clause);
-  const hasCashReward = CASH_REWARD.test(clause);
+  const clauseRole = getClauseRole(clause);
   return [...clause.matchAll(AMOUNT)].map((match) => {
     const endIndex = match.index + match[0].length;
     const textBefore = clause.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
     const textAfter = clause.slice(endIndex, endIndex + CONTEXT_LENGTH);
-    const isNamedPayback = PAYBACK_BEFORE.test(textBefore) || PAYBACK_AFTER.test(textAfter);
-    const isNamedBenefit = BENEFIT_BEFORE.test(textBefore) || BENEFIT_AFTER.test(textAfter);
-
-    let role = 'unspecified';
-    if (isNamedPayback && !hasExpense) role = 'payback';
-    else if (isNamedBenefit) role = 'benefit';
-    else if (hasExpense) role = 'expense';
-    else if (hasCashReward) role = 'cashReward';
-    return { value: parseAmount(match[0]), role, isTotal: TOTAL_BEFORE.test(textBefore) };
+    return {
+      value: parseAmount(match[0]),
+      role: getAmountRole(textBefore, textAfter, clauseRole),
+      isTotal: TOTAL_BEFORE.test(textBefore),
+    };
   });
 }
 
 function findAmounts(lines, roles) {
   return lines
     .flatMap((line) => line.split(CLAUSE_BOUNDARY))
-    .filter((clause) => clause !== '' && !PENALTY.test(clause) && !CONDITIONAL_PRIZE.test(clause))
+    .filter(
+      (clause) => DIGIT.test(clause) && !PENALTY.test(clause) && !CONDITIONAL_PRIZE.test(clause),
+    )
     .flatMap(findClauseAmounts)
     .filter(({ value, role }) => value !== null && roles.includes(role));
 }

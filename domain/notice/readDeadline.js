@@ -1,5 +1,5 @@
 /** Picks the review deadline among a notice's dates, by its label or by the sentence around it. */
-import { getPreferredValue } from './candidates';
+import { getPreferredValue, takeUntil } from './candidates';
 import { OTHER_ACTIVITY_WORDS, REVIEW_WORDS } from './labels';
 import { findPeriods, resolveEndDate } from './periods';
 
@@ -8,21 +8,25 @@ const DATE_KINDS = ['deadline', 'reviewPeriod', 'otherDate'];
 const VALUE_PREFIX = /^(?:[가-힣 ]{1,10}(?:~|부터))?[\s~|/,'*([]{0,5}$/;
 const STARTS_WITH_WORD = /^ ?[가-힣]/;
 
-const DUE_MARKER = /^[ '*\])]{0,3}(?:전?까지|마감)/;
-const CLAUSE_BOUNDARY = /[,.!?/|]/;
-const ACTIVITY_WORDS = [...OTHER_ACTIVITY_WORDS, ...REVIEW_WORDS, '답장', '연락', '입력'];
+const DUE_MARKER = /^[ '*\])]{0,3}(?:전?까지|마감|[가-힣 ]{2,8}마감일?$)/;
+const CLAUSE_START = /[,.!?/|]/;
+const CLAUSE_END = /[,.!?/|(]/;
+/** The `방문 후` of `후기는 방문 후 3/21까지`, which the date is not about. */
+const PREREQUISITE = /[가-힣]{2,4} ?후 /g;
+const ACTIVITY_WORDS = [...OTHER_ACTIVITY_WORDS, ...REVIEW_WORDS, '답장', '연락', '입력']
+  .join('|')
+  .replaceAll(' ', ' ?');
 /** An activity and its topic particle, if any. `리뷰어`, `리뷰노트` and `원고료` are not activities. */
-const ACTIVITY = new RegExp(`(${ACTIVITY_WORDS.join('|')})(?!어|노트|플레이스|료)([은는])?`, 'g');
+const ACTIVITY = new RegExp(`(${ACTIVITY_WORDS})(?!어|노트|플레이스|료)([은는])?`, 'g');
 
 /** The periods at the start of a value, without those in a remark or a sentence after them. */
 function findLeadingPeriods(lines) {
-  const periods = findPeriods(lines.join('\n'));
-  const remarkIndex = periods.findIndex(
+  return takeUntil(
+    findPeriods(lines.join('\n')),
     ({ textBefore, textAfter }, index) =>
       !VALUE_PREFIX.test(textBefore) ||
       (index > 0 && textBefore === '\n' && STARTS_WITH_WORD.test(textAfter)),
   );
-  return remarkIndex === -1 ? periods : periods.slice(0, remarkIndex);
 }
 
 /** A copied table lists n labels and then n values. A label with its own value is the case n = 1. */
@@ -53,11 +57,14 @@ function findActivities(clause) {
   }));
 }
 
-/** True for `후기는 3/21까지` and `3/21까지 리뷰 등록`, and false for `3/14까지 방문 후 리뷰`. */
+/** True for `후기는 3/21까지`, `리뷰 ~3/21` and `3/21까지 리뷰`; false for `3/14까지 방문 후 리뷰`. */
 function isReviewDueDate({ textBefore, textAfter }) {
+  const precedingText = textBefore.split(CLAUSE_START).pop().replace(PREREQUISITE, '');
+  const preceding = findActivities(precedingText).pop();
+  if (textBefore.trimEnd().endsWith('~') && preceding) return REVIEW_WORDS.includes(preceding.word);
   if (!DUE_MARKER.test(textAfter)) return false;
-  const preceding = findActivities(textBefore.split(CLAUSE_BOUNDARY).pop()).pop();
-  const [following] = findActivities(textAfter.split(CLAUSE_BOUNDARY)[0]);
+
+  const [following] = findActivities(textAfter.split(CLAUSE_END)[0]);
   const belongsToFollowing = following && !following.isTopic && !preceding?.isTopic;
   return REVIEW_WORDS.includes((belongsToFollowing ? following : preceding)?.word);
 }

@@ -12,11 +12,19 @@ const PHONE = new RegExp(
 );
 const MOBILE_PREFIX = '01';
 
+/** A `전화` label directly under the heading `고객센터` belongs to that heading. */
+function removeSupportSections(sections) {
+  return sections.filter((_, index) => {
+    const previous = sections[index - 1];
+    return previous?.kind !== 'otherContact' || previous.lines.length > 0;
+  });
+}
+
 /** `phone` receives the reservation text, so a mobile number takes precedence over a landline. */
 export function readPhones({ sections }) {
   const lines = [
     ...getBookingLines(sections),
-    ...getLines(sections, 'contact', 'storeName', 'address'),
+    ...getLines(removeSupportSections(sections), 'contact', 'storeName', 'address'),
   ];
   const phones = (lines.join('\n').match(PHONE) ?? []).map(normalizePhone);
   const phone =

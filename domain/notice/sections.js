@@ -3,12 +3,17 @@
  * A label's value is the rest of its line or, if that is empty, the paragraph below it.
  * Everything else has the kind `text`.
  */
+import { takeUntil } from './candidates';
 import { findLabels, startsWithUnknownLabel } from './findLabels';
 
 /** A copied page ends with other campaigns and the platform's own name, address and phone. */
 const COMPANY_DETAILS = /사업자 ?(?:등록 ?)?번호|통신 ?판매업|대표(?:이사|자) ?:|copyright/i;
 const FOOTER_MENU = /^(?:회사 ?소개|이용 ?약관|개인정보 ?(?:처리|취급) ?방침)(?: |$)/;
-const OTHER_CAMPAIGNS = /^(?:추천|연관|관련|인기|비슷한|함께 ?본|주변|다른) ?(?:캠페인|체험단)$/;
+const OTHER_CAMPAIGNS =
+  /^.{0,10}(?:추천|연관|관련|인기|비슷한|함께|주변|다른|최근)[가-힣 ]{0,8}(?:캠페인|체험단)$/;
+/** In `3/19 리뷰 마감` the value precedes its label, so the next line is not that value. */
+const STARTS_WITH_DIGIT = /^\d/;
+const PLATFORM_SUPPORT = /고객 ?센터|운영[팀진자]/;
 const EDGE_SEPARATORS = /^[ :|]{1,6}|[ /|,·(-]{1,6}$/g;
 
 function startsFooter(line) {
@@ -20,10 +25,7 @@ export function removeFooter(lines) {
   const firstLabelIndex = lines.findIndex((line) =>
     findLabels(line).some((label) => label.kind !== 'otherContact'),
   );
-  const footerIndex = lines.findIndex(
-    (line, index) => index > firstLabelIndex && startsFooter(line),
-  );
-  return footerIndex === -1 ? lines : lines.slice(0, footerIndex);
+  return takeUntil(lines, (line, index) => index > firstLabelIndex && startsFooter(line));
 }
 
 function createSection(kind, text) {
@@ -54,7 +56,7 @@ export function splitSections(lines) {
     }
     for (const section of splitLine(line, labels)) {
       sections.push(section);
-      openSection = section.lines.length === 0 ? section : null;
+      openSection = section.lines.length === 0 && !STARTS_WITH_DIGIT.test(line) ? section : null;
     }
   }
   return sections;
@@ -67,5 +69,7 @@ export function getLines(sections, ...kinds) {
 /** The values of booking labels, then the unlabelled lines that mention booking. */
 export function getBookingLines(sections) {
   const sentences = getLines(sections, 'text').filter((line) => line.includes('예약'));
-  return [...getLines(sections, 'booking'), ...sentences];
+  return [...getLines(sections, 'booking'), ...sentences].filter(
+    (line) => !PLATFORM_SUPPORT.test(line),
+  );
 }
