@@ -60,7 +60,7 @@ function getNearestYear(month, day, todayDate) {
   return closestTo(todayDate, dates).getFullYear();
 }
 
-/** Returns the last day of a period as `YYYY-MM-DD`, or null if it has none or no such day exists. */
+/** Returns the last day of a period as `YYYY-MM-DD`, or null if it is missing or invalid. */
 export function resolveEndDate({ startText, endText, textAfter }, today) {
   if (!endText && START_MARKER.test(textAfter)) return null;
   const start = parseDateParts(startText);

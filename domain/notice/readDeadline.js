@@ -29,7 +29,7 @@ function findLeadingPeriods(lines) {
   );
 }
 
-/** A copied table lists n labels and then n values. A label with its own value is the case n = 1. */
+/** A copied table lists n labels and then n values. For a label with its own value, n is 1. */
 function findLabelledPeriods(sections) {
   const periodsByKind = { deadline: [], reviewPeriod: [], otherDate: [] };
   let pendingKinds = [];

@@ -6,11 +6,13 @@ import { findPlatformByName } from './platforms';
 const MAX_PHRASE_LENGTH = 200;
 
 const TAG = /\[[^[\]]*\]/;
-const ONLY_TAG = /\[([^[\]]+)\] ?$/;
+const LAST_TAG = /\[([^[\]]+)\] ?$/;
 const QUOTED_NAME = /(?:^|[ \]])'(.+)'/;
+/** A type, a phone or an amount in parentheses. A branch such as `(성수점)` is part of the name. */
 const TRAILING_REMARK = /\((?:(?:방문|배송|구매|포장)형|[^()]*(?:\d{4}|[\d만천]원)[^()]*)\)$/;
-const ROLE_SUFFIX =
-  /(?:(?:^| )(?:블로그|인스타|(?:방문|배송|구매|포장)형?)| ?(?:캠페인|체험단|기자단|리뷰어|크리에이터|인플루언서|서포터즈)){1,4}$/;
+const CHANNEL_WORDS = '블로그|인스타|(?:방문|배송|구매|포장)형?';
+const ROLE_WORDS = '캠페인|체험단|기자단|리뷰어|블로거|크리에이터|인플루언서|서포터즈|대상자';
+const ROLE_SUFFIX = new RegExp(`(?:(?:^| )(?:${CHANNEL_WORDS})| ?(?:${ROLE_WORDS})){1,4}$`);
 const HAS_LETTER = /[가-힣a-z]/i;
 /** Words that describe the message or its recipient, not the store or the product. */
 const NOT_A_NAME =
@@ -29,9 +31,10 @@ function hasPlatformName(text) {
   return findPlatformByName(`[${text}]`) !== undefined;
 }
 
+/** Returns the first text between tags or, as in `[달빛제과] 캠페인`, the last tag's content. */
 function removeTags(phrase) {
   const untaggedText = phrase.split(TAG).find((part) => part.replace(ROLE_SUFFIX, '').trim());
-  return untaggedText ?? phrase.replace(ROLE_SUFFIX, '').match(ONLY_TAG)?.[1] ?? '';
+  return untaggedText ?? phrase.replace(ROLE_SUFFIX, '').match(LAST_TAG)?.[1] ?? '';
 }
 
 /** Reduces `[블로그] [서울/마포] '은하공방' 체험단` to `은하공방`. Returns undefined if no name remains. */

@@ -9,19 +9,26 @@ describe('address', () => {
     '충청남도 태안군 안면읍 승언리 산 12',
     '세종특별자치시 한누리대로 2150',
     '마포구 양화로 45, 2층 (서교동, 솔빛빌딩)',
+    '충북 청주시 청원구 1순환로7번길 9, 상가동 지상1층 일부호',
+    '전남광주통합특별시 동구 동명로 14',
     '연무장길 9',
   ])('reads %s whole', (address) => {
     expect(parseLines(`주소: ${address}`).address).toBe(address);
   });
 
-  test.each([' 지도보기', ' (합정역 2번 출구)', '입니다.', ' / 주차 가능'])(
-    'leaves out the trailing %j',
-    (suffix) => {
-      expect(parseLines(`주소: 서울 마포구 양화로 45${suffix}`).address).toBe(
-        '서울 마포구 양화로 45',
-      );
-    },
-  );
+  test.each([
+    ' 지도보기',
+    ' (합정역 2번 출구)',
+    '입니다.',
+    ' / 주차 가능',
+    '로 오시면 됩니다',
+    ' 02-555-0100',
+    ' https://naver.me/abc',
+  ])('leaves out the trailing %j', (suffix) => {
+    expect(parseLines(`주소: 서울 마포구 양화로 45${suffix}`).address).toBe(
+      '서울 마포구 양화로 45',
+    );
+  });
 
   test.each([
     '위치: 역삼동 2번 출구 앞',
