@@ -21,6 +21,9 @@ import { ServiceError } from '@/domain/ServiceError';
 const MICROSECONDS_PER_SECOND = 1_000_000;
 const NANOSECONDS_PER_MICROSECOND = 1000;
 
+/** With the `u` flag this matches half of a surrogate pair, never a whole one. */
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+
 const REASONS_BY_CODE = {
   'permission-denied': 'permissionDenied',
   unavailable: 'unreachable',
@@ -38,6 +41,15 @@ async function callFirestore(operation) {
   } catch (error) {
     throw convertError(error);
   }
+}
+
+/** Text cut inside an emoji is not valid UTF-8, and writing it stalls every later write. */
+function replaceLoneSurrogates(fields) {
+  const entries = Object.entries(fields).map(([name, value]) => [
+    name,
+    typeof value === 'string' ? value.replace(LONE_SURROGATE, '\ufffd') : value,
+  ]);
+  return Object.fromEntries(entries);
 }
 
 function convertToMicroseconds({ seconds, nanoseconds }) {
@@ -98,7 +110,7 @@ export function createDatabase(firestore) {
   return {
     /** Stays unsettled while offline. A tombstone replaces the document, to erase its content. */
     writeDocument(uid, path, fields) {
-      const data = { ...fields, syncedAt: serverTimestamp() };
+      const data = { ...replaceLoneSurrogates(fields), syncedAt: serverTimestamp() };
       const isTombstone = Number.isInteger(fields.deletedAt);
       return callFirestore(() =>
         setDoc(doc(getUserReference(uid), path), data, { merge: !isTombstone }),
