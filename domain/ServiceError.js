@@ -9,3 +9,8 @@ export class ServiceError extends Error {
     this.reason = reason;
   }
 }
+
+/** The locale key of the message that tells the user about `error`, which can be any error. */
+export function getErrorKey(error) {
+  return `errors.${error instanceof ServiceError ? error.reason : 'unknown'}`;
+}

@@ -1,4 +1,4 @@
-/** Reads an amount of won as people type it. The form and the notice parser share this. */
+/** Amounts of won as text. The form and the notice parser share this. */
 
 /** Korean keyboards and fonts produce a backslash for the won sign. */
 const CURRENCY_MARKS = /^[₩\\]|(원|won|krw)$/gi;
@@ -25,4 +25,10 @@ export function parseAmount(text) {
     if (count !== undefined) amount += Number(count || 1) * UNIT_VALUES[index];
   });
   return Math.round(amount);
+}
+
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
+export function groupThousands(amount) {
+  return NUMBER_FORMAT.format(amount);
 }

@@ -14,3 +14,8 @@ export function normalizeUrl(text) {
 export function isWebUrl(url) {
   return WEB_URL.test(url);
 }
+
+/** `url` must pass `isWebUrl`. */
+export function getHost(url) {
+  return url.split(/[/?#]/)[2];
+}
