@@ -5,6 +5,7 @@ const BRAND = {
   brandGreen: '#17452B',
   onBrandGreen: '#FFFFFF',
   onBrandGreenMuted: '#CFE3D6',
+  switchThumb: '#FFFFFF',
 };
 
 /** Per category: `accent` for charts and dots, and `text` on `tint` for cards. */
@@ -15,6 +16,7 @@ const LIGHT = {
   border: '#E2E7E1',
   outline: '#859289',
   scrim: '#0B120EA6',
+  shadow: '#15211A40',
   backdrop: '#39443D',
   text: '#15211A',
   textMuted: '#5C6A61',
@@ -33,7 +35,9 @@ const LIGHT = {
   onDanger: '#FFFFFF',
   dangerTint: '#FDE8EC',
   todayTint: '#FFF3B0',
+  pastedTint: '#FFF9D9',
   summaryTint: '#CDF3F7',
+  chartBar: '#A9D4B8',
   appleButton: '#000000',
   onAppleButton: '#FFFFFF',
   categories: {
@@ -54,6 +58,7 @@ const DARK = {
   border: '#2A352E',
   outline: '#6F7E74',
   scrim: '#000000B8',
+  shadow: '#00000080',
   backdrop: '#000000',
   text: '#EDF3EE',
   textMuted: '#A0AEA5',
@@ -72,7 +77,9 @@ const DARK = {
   onDanger: '#101613',
   dangerTint: '#3B1A22',
   todayTint: '#3D3610',
+  pastedTint: '#2B2913',
   summaryTint: '#14343A',
+  chartBar: '#35604A',
   appleButton: '#FFFFFF',
   onAppleButton: '#000000',
   categories: {
@@ -87,3 +94,10 @@ const DARK = {
 };
 
 export const COLORS = { light: LIGHT, dark: DARK };
+
+export const GOOGLE_LOGO_COLORS = {
+  red: '#EA4335',
+  yellow: '#FBBC05',
+  green: '#34A853',
+  blue: '#4285F4',
+};
