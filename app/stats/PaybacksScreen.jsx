@@ -1,0 +1,94 @@
+/** "Payback to collect": posted campaigns whose payback has not arrived, oldest first. */
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { CampaignList } from '@/components/CampaignList';
+import { Chip } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { NavigationBar } from '@/components/NavigationBar';
+import { Screen } from '@/components/Screen';
+import { Touchable } from '@/components/Touchable';
+import { RADII } from '@/constants/layout';
+import { useServices } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeContext';
+import { showSuccessToast } from '@/context/toasts';
+import { getOutstandingPaybacks } from '@/domain/savings';
+import { useCampaigns } from '@/hooks/useCampaigns';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useUpdateCampaign } from '@/hooks/useUpdateCampaign';
+import { SummaryCard } from './SummaryCard';
+
+const renderRow = ({ item }) => <PaybackRow campaign={item} />;
+
+export function PaybacksScreen() {
+  const { t } = useTranslation();
+  const { campaigns, total } = getOutstandingPaybacks(useCampaigns());
+
+  return (
+    <Screen>
+      <NavigationBar title={t('paybacks.title')} />
+      <CampaignList
+        campaigns={campaigns}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <SummaryCard label={t('paybacks.total')} amount={total} style={styles.summary} />
+        }
+        ListEmptyComponent={<EmptyState title={t('paybacks.empty')} />}
+      />
+    </Screen>
+  );
+}
+
+function PaybackRow({ campaign }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const navigation = useNavigation();
+  const { formatDay, formatWon } = useFormatters();
+  const updateCampaign = useUpdateCampaign();
+  const { id, title, category, paybackAmount, postedAt } = campaign;
+
+  async function markReceived() {
+    haptics.playTick();
+    if (!(await updateCampaign(id, { paybackAt: Date.now() }))) return;
+    showSuccessToast(t('paybacks.marked', { amount: formatWon(paybackAmount) }), {
+      label: t('actions.undo'),
+      onPress: () => updateCampaign(id, { paybackAt: null }),
+    });
+  }
+
+  return (
+    <View style={[styles.row, { backgroundColor: colors.categories[category].tint }]}>
+      <Touchable onPress={() => navigation.navigate('CampaignDetail', { id })} style={styles.text}>
+        <AppText variant="cardTitle" numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText variant="caption">
+          <AppText variant="label" color={colors.text}>
+            {formatWon(paybackAmount)}
+          </AppText>
+          {` · ${t('stats.postedOn', { day: formatDay(postedAt) })}`}
+        </AppText>
+      </Touchable>
+      <Chip
+        label={t('paybacks.received')}
+        aria-label={`${t('paybacks.received')}: ${title}`}
+        variant="raised"
+        onPress={markReceived}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginBottom: 12 },
+  row: {
+    flexDirection: 'row',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: RADII.card,
+  },
+  text: { flex: 1, justifyContent: 'center', gap: 4 },
+});

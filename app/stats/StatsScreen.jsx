@@ -1,0 +1,64 @@
+/** Stats: one month's savings by category, the paybacks still owed, and twelve months' totals. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { MonthSelector } from '@/components/MonthSelector';
+import { NoCampaignsState } from '@/components/NoCampaignsState';
+import { Screen } from '@/components/Screen';
+import { SCREEN_MARGIN } from '@/constants/layout';
+import { useSessionQuery } from '@/context/QueryContext';
+import { useToday } from '@/context/TodayContext';
+import { getMonthOfDay } from '@/domain/dates';
+import { getMonthSavings } from '@/domain/savings';
+import { useCampaigns } from '@/hooks/useCampaigns';
+import { CategoryTotals } from './CategoryTotals';
+import { DonutChart } from './DonutChart';
+import { MonthlyChart } from './MonthlyChart';
+import { PaybackLink } from './PaybackLink';
+import { SavingsSummary } from './SavingsSummary';
+
+export function StatsScreen() {
+  const { t } = useTranslation();
+  const campaigns = useCampaigns();
+  const currentMonth = getMonthOfDay(useToday());
+  // Totals of a partial download would be wrong, so none is shown until it has finished.
+  const isDownloaded = useSessionQuery('downloadStatus') === 'ready';
+  const [selectedMonth, setSelectedMonth] = useState(null);
+  const month = selectedMonth ?? currentMonth;
+  const savings = getMonthSavings(campaigns, month);
+  const emptyState = <NoCampaignsState title={t('stats.empty')} message={t('stats.emptyHint')} />;
+
+  return (
+    <Screen>
+      <View style={styles.header}>
+        <MonthSelector
+          month={month}
+          onChange={setSelectedMonth}
+          onReset={month === currentMonth ? undefined : () => setSelectedMonth(null)}
+        />
+      </View>
+      {isDownloaded ? (
+        <ScrollView contentContainerStyle={styles.content}>
+          <SavingsSummary month={month} savings={savings} />
+          {savings.campaignCount === 0 ? (
+            emptyState
+          ) : (
+            <View>
+              <DonutChart savings={savings} />
+              <CategoryTotals month={month} savings={savings} />
+            </View>
+          )}
+          <PaybackLink />
+          <MonthlyChart selectedMonth={month} onSelectMonth={setSelectedMonth} />
+        </ScrollView>
+      ) : (
+        <View style={styles.content}>{emptyState}</View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SCREEN_MARGIN },
+  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 24 },
+});
