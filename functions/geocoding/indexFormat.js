@@ -4,9 +4,9 @@
  * A "street" is one road, or one 동 or 리 of lot addresses, within one area. Streets are sharded by
  * name, so an address without a province needs no more shards than a complete one.
  *
- *   manifest.json  { formatVersion, sourceFiles, addressCount, areas }
- *   N.json.gz      [streetKey, areaIndex, isRoad, buildingCount] for each street of shard N
- *   N.bin.gz       Int32 (number, lat, lng) for each building of those streets, in the same order
+ *   manifest.json.gz  { formatVersion, sourceFiles, addressCount, areas }
+ *   N.json.gz         [streetKey, areaIndex, isRoad, buildingCount] for each street of shard N
+ *   N.bin.gz          Int32 (number, lat, lng) for each building of those streets, in order
  */
 const fs = require('node:fs');
 const path = require('node:path');
@@ -21,9 +21,12 @@ const COORDINATE_SCALE = 100_000;
 /** The number 396-4 is stored as 396 * SUB_NUMBER_BASE + 4. */
 const SUB_NUMBER_BASE = 10_000;
 
-const getManifestPath = (directory) => path.join(directory, 'manifest.json');
+const getManifestPath = (directory) => path.join(directory, 'manifest.json.gz');
 const getStreetsPath = (directory, shardIndex) => path.join(directory, `${shardIndex}.json.gz`);
 const getBuildingsPath = (directory, shardIndex) => path.join(directory, `${shardIndex}.bin.gz`);
+
+const readGzipFile = (filePath) => gunzipSync(fs.readFileSync(filePath));
+const writeGzipFile = (filePath, content) => fs.writeFileSync(filePath, gzipSync(content));
 
 /** `numberPrefix` is 산 (mountain lot) or 지하 (underground); each is numbered separately. */
 function getStreetKey(streetName, numberPrefix = '') {
@@ -40,13 +43,13 @@ function getShardIndex(streetKey) {
 
 function writeManifest(directory, manifest) {
   const content = JSON.stringify({ formatVersion: FORMAT_VERSION, ...manifest });
-  fs.writeFileSync(getManifestPath(directory), content);
+  writeGzipFile(getManifestPath(directory), content);
 }
 
 /** Returns null if `directory` holds no index of this format. */
 function readManifest(directory) {
   if (!fs.existsSync(getManifestPath(directory))) return null;
-  const manifest = JSON.parse(fs.readFileSync(getManifestPath(directory), 'utf8'));
+  const manifest = JSON.parse(readGzipFile(getManifestPath(directory)));
   return manifest.formatVersion === FORMAT_VERSION ? manifest : null;
 }
 
@@ -69,14 +72,14 @@ function writeShard(directory, shardIndex, streets) {
   const fields = new Int32Array(
     streets.flatMap((street) => street.buildings.flatMap(encodeBuilding)),
   );
-  fs.writeFileSync(getStreetsPath(directory, shardIndex), gzipSync(JSON.stringify(rows)));
-  fs.writeFileSync(getBuildingsPath(directory, shardIndex), gzipSync(fields));
+  writeGzipFile(getStreetsPath(directory, shardIndex), JSON.stringify(rows));
+  writeGzipFile(getBuildingsPath(directory, shardIndex), fields);
 }
 
 /** Returns a Map from street key to streets. Buildings stay packed until `getBuildings`. */
 function readShard(directory, shardIndex) {
-  const rows = JSON.parse(gunzipSync(fs.readFileSync(getStreetsPath(directory, shardIndex))));
-  const bytes = gunzipSync(fs.readFileSync(getBuildingsPath(directory, shardIndex)));
+  const rows = JSON.parse(readGzipFile(getStreetsPath(directory, shardIndex)));
+  const bytes = readGzipFile(getBuildingsPath(directory, shardIndex));
   const fieldCount = bytes.length / Int32Array.BYTES_PER_ELEMENT;
   const fields = new Int32Array(bytes.buffer, bytes.byteOffset, fieldCount);
 

@@ -6,21 +6,20 @@
 const { PROVINCE_NAMES } = require('./areaNames');
 const { normalizeAddress } = require('./normalizeAddress');
 
-const AFTER_STREET_NAME = /(?<=[로길동리가]) ?/;
-const MAIN_NUMBER = /(?<numberPrefix>지하|산)? ?(?<mainNumber>[1-9]\d*)/;
+const AFTER_STREET_NAME = String.raw`(?<=[로길동리가]) ?`;
+const MAIN_NUMBER = String.raw`(?<numberPrefix>지하|산)? ?(?<mainNumber>[1-9]\d*)`;
 /** 396-4, 396의4, 396번지 4호. */
-const SUB_NUMBER = /(?:(?: ?[-의] ?| ?번지 ?(?=\d+호))(?<subNumber>\d+)호?)?/;
-/** Excludes a number with a unit, as in "양화로 2층", and the first half of "45-1길". */
-const NUMBER_END = /(?=$| |번지|번 |번$|외|지하|지상|-\d+층)/;
+const SUB_NUMBER = String.raw`(?:(?: ?[-의] ?| ?번지 ?(?=\d+(?:호| |$)))(?<subNumber>\d+)호?)?`;
+/** What may follow the number. Any other text makes it a count, as in "양화로 2층". */
+const NUMBER_END = String.raw`(?=$| |번지|번 |번$|외|지하|지상|-\d+층)`;
 /** Excludes "신촌로 4 길", "중앙로 12번 길" and "을지로3가 4번 출구". */
-const NO_DETACHED_UNIT = /(?! ?번? ?(?:[가나다라안]?길|가|층)(?![가-힣])| ?번 ?출구)/;
+const NO_DETACHED_UNIT = String.raw`(?! ?번? ?(?:[가나다라안]?길|층)(?![가-힣])| ?번 ?출구)`;
 const BUILDING_NUMBER = new RegExp(
-  [AFTER_STREET_NAME, MAIN_NUMBER, SUB_NUMBER, NUMBER_END, NO_DETACHED_UNIT]
-    .map((pattern) => pattern.source)
-    .join(''),
+  [AFTER_STREET_NAME, MAIN_NUMBER, SUB_NUMBER, NUMBER_END, NO_DETACHED_UNIT].join(''),
   'g',
 );
 
+const WORD_SEPARATOR = /[ ,-]+/;
 const AREA_SUFFIX = /[도시군구읍면]$/;
 const DISTRICT_SUFFIX = /[시군구]$/;
 const MAX_STREET_NAME_WORDS = 4;
@@ -96,7 +95,7 @@ function* generateCandidates(words, knownAreaNames) {
 function parseAddress(address, knownAreaNames) {
   const text = normalizeAddress(address);
   const queries = [...text.matchAll(BUILDING_NUMBER)].map(({ index, groups }) => {
-    const words = text.slice(0, index).split(/[ -]+/);
+    const words = text.slice(0, index).split(WORD_SEPARATOR);
     return {
       numberPrefix: groups.numberPrefix,
       mainNumber: Number(groups.mainNumber),

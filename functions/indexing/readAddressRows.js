@@ -6,6 +6,7 @@ const { createGunzip } = require('node:zlib');
 const { parse } = require('csv-parse');
 
 const REQUIRED_COLUMNS = ['지번주소', '도로명주소', '경도', '위도'];
+const CSV_OPTIONS = { record_delimiter: ['\r\n', '\n', '\r'], skip_empty_lines: true, ltrim: true };
 const CSV_FILE_NAME = /\.csv(\.gz)?$/i;
 const GZIP_FILE_NAME = /\.gz$/i;
 
@@ -54,7 +55,7 @@ async function readAddressRows(filePath, onRow) {
       fs.createReadStream(filePath),
       ...(GZIP_FILE_NAME.test(filePath) ? [createGunzip()] : []),
       decodeUtf8,
-      parse({ skip_empty_lines: true, on_record: handleRecord }).resume(),
+      parse({ ...CSV_OPTIONS, on_record: handleRecord }).resume(),
     );
     if (!columnIndexes) throw new Error('the file is empty.');
   } catch (cause) {
