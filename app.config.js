@@ -6,8 +6,6 @@ const { COLORS } = require('./constants/colors');
 const { version } = require('./package.json');
 const { APP_SLUG, APP_VARIANTS, getVariantName } = require('./plugins/appVariants');
 const { assertReleaseSettings } = require('./plugins/assertReleaseSettings');
-const { withAndroidAccentColor } = require('./plugins/withAndroidAccentColor');
-const { withAsyncStorageSize } = require('./plugins/withAsyncStorageSize');
 
 /** Both stores require a higher number for each upload. */
 const BUILD_NUMBER = 1;
@@ -94,8 +92,11 @@ function getCommonPlugins(settings) {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: settings.GOOGLE_MAPS_ANDROID_API_KEY }],
-    [withAndroidAccentColor, { light: COLORS.light.primary, dark: COLORS.dark.primary }],
-    [withAsyncStorageSize, { sizeInMegabytes: 100 }],
+    [
+      './plugins/withAndroidAccentColor',
+      { light: COLORS.light.primary, dark: COLORS.dark.primary },
+    ],
+    ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 100 }],
   ];
 }
 

@@ -33,4 +33,4 @@ function addThemeItem(modConfig) {
   return modConfig;
 }
 
-module.exports = { withAndroidAccentColor };
+module.exports = withAndroidAccentColor;

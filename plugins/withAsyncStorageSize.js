@@ -12,4 +12,4 @@ function withAsyncStorageSize(config, { sizeInMegabytes }) {
   });
 }
 
-module.exports = { withAsyncStorageSize };
+module.exports = withAsyncStorageSize;
