@@ -4,14 +4,9 @@
  */
 const { PROVINCE_NAMES, getAreaNames, getCity } = require('./areaNames');
 const { getDistanceMeters } = require('./getDistanceMeters');
-const {
-  getBuildings,
-  getShardIndex,
-  getStreetKey,
-  readManifest,
-  readShard,
-} = require('./indexFormat');
+const { getShardIndex, getStreetKey, readManifest, readShard } = require('./indexFormat');
 const { parseAddress } = require('./parseAddress');
+const { decodeBuildings, decodeStreets } = require('./shardCodec');
 
 const MAX_MAIN_NUMBER_DIFFERENCE = 20;
 /** Road numbers advance by one about every 10 m, so this is about 1 km of road. */
@@ -42,7 +37,7 @@ function selectUnambiguousMatch(matches) {
 }
 
 function matchStreet(street, query) {
-  const buildings = getBuildings(
+  const buildings = decodeBuildings(
     street,
     query.mainNumber - MAX_MAIN_NUMBER_DIFFERENCE,
     query.mainNumber + MAX_MAIN_NUMBER_DIFFERENCE,
@@ -76,7 +71,7 @@ function createGeocoder(indexDirectory) {
   function getStreets(streetKey) {
     const shardIndex = getShardIndex(streetKey);
     shards[shardIndex] ??= readShard(indexDirectory, shardIndex);
-    return shards[shardIndex].get(streetKey) ?? [];
+    return decodeStreets(shards[shardIndex], streetKey);
   }
 
   function findStreets({ candidates, numberPrefix }) {

@@ -1,29 +1,23 @@
 /**
- * The address index's file format, shared by the builder and the geocoder.
+ * The address index's files, shared by the builder and the geocoder.
  *
  * A "street" is one road, or one 동 or 리 of lot addresses, within one area. Streets are sharded by
  * name, so an address without a province needs no more shards than a complete one.
  *
  *   manifest.json.gz  { formatVersion, sourceFiles, addressCount, areas }
- *   N.json.gz         [streetKey, areaIndex, isRoad, buildingCount] for each street of shard N
- *   N.bin.gz          Int32 (number, lat, lng) for each building of those streets, in order
+ *   N.bin.gz          The streets of shard N, as shardCodec.js encodes them
  */
 const fs = require('node:fs');
 const path = require('node:path');
 const { gunzipSync, gzipSync } = require('node:zlib');
+const { decodeShard, encodeShard } = require('./shardCodec');
 
 const DEFAULT_INDEX_DIRECTORY = path.join(__dirname, '..', 'address-index');
 const FORMAT_VERSION = 1;
-const SHARD_COUNT = 128;
-const FIELDS_PER_BUILDING = 3;
-/** 1e-5 degrees is about one metre. */
-const COORDINATE_SCALE = 100_000;
-/** The number 396-4 is stored as 396 * SUB_NUMBER_BASE + 4. */
-const SUB_NUMBER_BASE = 10_000;
+const SHARD_COUNT = 256;
 
 const getManifestPath = (directory) => path.join(directory, 'manifest.json.gz');
-const getStreetsPath = (directory, shardIndex) => path.join(directory, `${shardIndex}.json.gz`);
-const getBuildingsPath = (directory, shardIndex) => path.join(directory, `${shardIndex}.bin.gz`);
+const getShardPath = (directory, shardIndex) => path.join(directory, `${shardIndex}.bin.gz`);
 
 const readGzipFile = (filePath) => gunzipSync(fs.readFileSync(filePath));
 const writeGzipFile = (filePath, content) => fs.writeFileSync(filePath, gzipSync(content));
@@ -46,76 +40,31 @@ function writeManifest(directory, manifest) {
   writeGzipFile(getManifestPath(directory), content);
 }
 
+function hasManifest(directory) {
+  return fs.existsSync(getManifestPath(directory));
+}
+
 /** Returns null if `directory` holds no index of this format. */
 function readManifest(directory) {
-  if (!fs.existsSync(getManifestPath(directory))) return null;
+  if (!hasManifest(directory)) return null;
   const manifest = JSON.parse(readGzipFile(getManifestPath(directory)));
   return manifest.formatVersion === FORMAT_VERSION ? manifest : null;
 }
 
-function encodeBuilding({ mainNumber, subNumber, lat, lng }) {
-  return [
-    mainNumber * SUB_NUMBER_BASE + subNumber,
-    Math.round(lat * COORDINATE_SCALE),
-    Math.round(lng * COORDINATE_SCALE),
-  ];
+function writeShard(directory, shardIndex, streetsByKey) {
+  writeGzipFile(getShardPath(directory, shardIndex), encodeShard(streetsByKey));
 }
 
-/** `streets` is a list of { streetKey, areaIndex, isRoad, buildings }. */
-function writeShard(directory, shardIndex, streets) {
-  const rows = streets.map(({ streetKey, areaIndex, isRoad, buildings }) => [
-    streetKey,
-    areaIndex,
-    isRoad,
-    buildings.length,
-  ]);
-  const fields = new Int32Array(
-    streets.flatMap((street) => street.buildings.flatMap(encodeBuilding)),
-  );
-  writeGzipFile(getStreetsPath(directory, shardIndex), JSON.stringify(rows));
-  writeGzipFile(getBuildingsPath(directory, shardIndex), fields);
-}
-
-/** Returns a Map from street key to streets. Buildings stay packed until `getBuildings`. */
 function readShard(directory, shardIndex) {
-  const rows = JSON.parse(readGzipFile(getStreetsPath(directory, shardIndex)));
-  const bytes = readGzipFile(getBuildingsPath(directory, shardIndex));
-  const fieldCount = bytes.length / Int32Array.BYTES_PER_ELEMENT;
-  const fields = new Int32Array(bytes.buffer, bytes.byteOffset, fieldCount);
-
-  const streetsByKey = new Map();
-  let startOffset = 0;
-  for (const [streetKey, areaIndex, isRoad, buildingCount] of rows) {
-    const endOffset = startOffset + buildingCount * FIELDS_PER_BUILDING;
-    const street = { areaIndex, isRoad, fields, startOffset, endOffset };
-    streetsByKey.set(streetKey, (streetsByKey.get(streetKey) ?? []).concat(street));
-    startOffset = endOffset;
-  }
-  return streetsByKey;
-}
-
-/** Returns the buildings of a street from `readShard` whose main number is in the closed range. */
-function getBuildings({ fields, startOffset, endOffset }, minMainNumber, maxMainNumber) {
-  const buildings = [];
-  for (let offset = startOffset; offset < endOffset; offset += FIELDS_PER_BUILDING) {
-    const mainNumber = Math.floor(fields[offset] / SUB_NUMBER_BASE);
-    if (mainNumber < minMainNumber || mainNumber > maxMainNumber) continue;
-    buildings.push({
-      mainNumber,
-      subNumber: fields[offset] % SUB_NUMBER_BASE,
-      lat: fields[offset + 1] / COORDINATE_SCALE,
-      lng: fields[offset + 2] / COORDINATE_SCALE,
-    });
-  }
-  return buildings;
+  return decodeShard(readGzipFile(getShardPath(directory, shardIndex)));
 }
 
 module.exports = {
   DEFAULT_INDEX_DIRECTORY,
   SHARD_COUNT,
-  getBuildings,
   getShardIndex,
   getStreetKey,
+  hasManifest,
   readManifest,
   readShard,
   writeManifest,

@@ -4,12 +4,7 @@
  */
 const fs = require('node:fs');
 const path = require('node:path');
-const {
-  SHARD_COUNT,
-  readManifest,
-  writeManifest,
-  writeShard,
-} = require('../geocoding/indexFormat');
+const { SHARD_COUNT, hasManifest, writeManifest, writeShard } = require('../geocoding/indexFormat');
 const { createPartitions } = require('./createPartitions');
 const { groupStreets } = require('./groupStreets');
 const { parseRow } = require('./parseRow');
@@ -20,7 +15,7 @@ const PROGRESS_INTERVAL_ROWS = 100_000;
 /** The build replaces `outputDirectory`, which must never delete unrelated files. */
 function assertReplaceable(outputDirectory) {
   const hasFiles = fs.existsSync(outputDirectory) && fs.readdirSync(outputDirectory).length > 0;
-  if (hasFiles && !readManifest(outputDirectory)) {
+  if (hasFiles && !hasManifest(outputDirectory)) {
     throw new Error(`outputDirectory ${outputDirectory} is neither empty nor an address index.`);
   }
 }
@@ -50,9 +45,9 @@ async function writeShards(partitions, indexDirectory) {
   let addressCount = 0;
   fs.mkdirSync(indexDirectory);
   for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
-    const streets = await groupStreets(partitions.readEntries(shardIndex));
-    writeShard(indexDirectory, shardIndex, streets);
-    for (const street of streets) addressCount += street.buildings.length;
+    const streetsByKey = groupStreets(await partitions.readEntries(shardIndex));
+    writeShard(indexDirectory, shardIndex, streetsByKey);
+    for (const street of [...streetsByKey.values()].flat()) addressCount += street.buildings.length;
   }
   return addressCount;
 }

@@ -20,10 +20,12 @@ function createPartitions(directory) {
     if (buffers[shardIndex].length >= BUFFERED_LINE_COUNT) flushBuffer(shardIndex);
   }
 
-  async function* readEntries(shardIndex) {
+  async function readEntries(shardIndex) {
     flushBuffer(shardIndex);
     const file = await fs.promises.open(getPartitionPath(shardIndex));
-    for await (const line of file.readLines()) yield JSON.parse(line);
+    const entries = [];
+    for await (const line of file.readLines()) entries.push(JSON.parse(line));
+    return entries;
   }
 
   return { addEntry, readEntries };

@@ -11,32 +11,37 @@ function selectMedianBuilding(duplicates) {
   return agreeing.length > sorted.length / 2 ? median : null;
 }
 
-function mergeDuplicates(buildings) {
-  const duplicatesByNumber = new Map();
-  for (const building of buildings) {
-    const number = `${building.mainNumber}-${building.subNumber}`;
-    if (!duplicatesByNumber.has(number)) duplicatesByNumber.set(number, []);
-    duplicatesByNumber.get(number).push(building);
+/** Like `Map.groupBy`, which Node 20 lacks, but returns only the groups. */
+function groupItems(items, getKey) {
+  const groupsByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groupsByKey.has(key)) groupsByKey.set(key, []);
+    groupsByKey.get(key).push(item);
   }
-  return [...duplicatesByNumber.values()]
-    .flatMap((duplicates) => selectMedianBuilding(duplicates) ?? [])
-    .sort((left, right) => left.mainNumber - right.mainNumber || left.subNumber - right.subNumber);
+  return [...groupsByKey.values()];
 }
 
-/** Returns { streetKey, areaIndex, isRoad, buildings } for each street of the async `entries`. */
-async function groupStreets(entries) {
-  const streetsById = new Map();
-  for await (const { streetKey, areaIndex, isRoad, building } of entries) {
-    const streetId = `${streetKey} ${areaIndex} ${isRoad}`;
-    if (!streetsById.has(streetId)) {
-      streetsById.set(streetId, { streetKey, areaIndex, isRoad, buildings: [] });
-    }
-    streetsById.get(streetId).buildings.push(building);
+function createStreet(entries) {
+  const [{ areaIndex, isRoad }] = entries;
+  const duplicateGroups = groupItems(
+    entries.map((entry) => entry.building),
+    ({ mainNumber, subNumber }) => `${mainNumber}-${subNumber}`,
+  );
+  const buildings = duplicateGroups
+    .flatMap((duplicates) => selectMedianBuilding(duplicates) ?? [])
+    .sort((left, right) => left.mainNumber - right.mainNumber || left.subNumber - right.subNumber);
+  return { areaIndex, isRoad, buildings };
+}
+
+/** Returns a Map from street key to a list of { areaIndex, isRoad, buildings }. */
+function groupStreets(entries) {
+  const streetsByKey = new Map();
+  for (const keyEntries of groupItems(entries, (entry) => entry.streetKey)) {
+    const streetGroups = groupItems(keyEntries, (entry) => `${entry.areaIndex} ${entry.isRoad}`);
+    streetsByKey.set(keyEntries[0].streetKey, streetGroups.map(createStreet));
   }
-  return [...streetsById.values()].map((street) => ({
-    ...street,
-    buildings: mergeDuplicates(street.buildings),
-  }));
+  return streetsByKey;
 }
 
 module.exports = { groupStreets };
