@@ -5,23 +5,34 @@
 
 // Without this, Expo replaces `fetch` and Auth fails with auth/network-request-failed.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
-process.env.TZ = process.env.TEST_TIME_ZONE ?? 'Asia/Seoul';
+process.env.TZ = 'Asia/Seoul';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+/** Prefixes of the packages that ship untranspiled code or font files. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'pretendard',
+];
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
       displayName: 'node',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/test/**/*.test.js', '!<rootDir>/test/services/**'],
+      testEnvironment: '<rootDir>/test/setup/TimeZoneEnvironment.js',
+      testMatch: ['<rootDir>/test/**/*.test.js', '!**/test/services/**'],
       moduleNameMapper,
     },
     {
       displayName: 'native',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/**/*.test.jsx', '<rootDir>/test/services/**/*.test.js'],
+      transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
       resolver: '<rootDir>/test/setup/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js'],
       moduleNameMapper,

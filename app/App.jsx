@@ -32,7 +32,6 @@ export function App({ services }) {
             <I18nextProvider i18n={i18n}>
               <ThemeProvider>
                 <AppContent />
-                <ToastHost />
               </ThemeProvider>
             </I18nextProvider>
           </ServicesContext>
@@ -61,6 +60,7 @@ function AppContent() {
           </SessionProvider>
         </TodayProvider>
       </NetworkProvider>
+      <ToastHost />
     </ErrorBoundary>
   );
 }

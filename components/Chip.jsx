@@ -8,6 +8,7 @@ const VARIANT_TOKENS = {
   neutral: { fill: 'surface', content: 'textMuted' },
   selected: { fill: 'selected', content: 'onSelected' },
   tinted: { fill: 'primaryTint', content: 'primary' },
+  today: { fill: 'todayTint', content: 'text' },
   raised: { fill: 'background', content: 'primary' },
 };
 

@@ -5,6 +5,7 @@ import { shiftMonth } from '@/domain/dates';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { AppText } from './AppText';
+import { Chip } from './Chip';
 import { IconButton } from './IconButton';
 
 /** The month's name with previous and next buttons, and a "Today" button if `onReset` is given. */
@@ -26,10 +27,10 @@ export function MonthSelector({ month, onChange, onReset }) {
         {formatMonth(month)}
       </AppText>
       {onReset && (
-        <IconButton
-          icon="today-outline"
-          label={t('month.backToToday')}
-          backgroundColor={colors.todayTint}
+        <Chip
+          variant="today"
+          label={t('home.today')}
+          aria-label={t('month.backToToday')}
           onPress={onReset}
         />
       )}

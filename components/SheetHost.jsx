@@ -12,6 +12,7 @@ import { SCREEN_MARGIN } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
 import { SheetContext } from '@/context/SheetContext';
 import { useTheme } from '@/context/ThemeContext';
+import { hideToast } from '@/context/toasts';
 import { SheetSurface } from './SheetSurface';
 
 const TRANSITION_MS = 180;
@@ -21,6 +22,7 @@ export function SheetHost({ children }) {
 
   const showSheet = useCallback((Content, props) => {
     Keyboard.dismiss();
+    hideToast();
     return new Promise((resolve) => {
       function closeSheet(result) {
         setSheet(null);

@@ -13,17 +13,13 @@ const TOAST_TYPES = {
   error: (toast) => <ToastCard icon="alert-circle" toast={toast} />,
 };
 
-/** The height of the tab bar or a screen's bottom bar, plus a gap. */
-const BOTTOM_BAR_CLEARANCE = 88;
+/** Leaves the tab bar and the floating button free to tap. */
+const BOTTOM_CLEARANCE = 140;
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={TOAST_TYPES}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
-    />
+    <Toast config={TOAST_TYPES} position="bottom" bottomOffset={insets.bottom + BOTTOM_CLEARANCE} />
   );
 }
 

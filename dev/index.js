@@ -2,6 +2,7 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from '@/app/App';
+import './browser/preview.css';
 
 /** Each branch uses `require`, because the other branches' modules throw when they load here. */
 function createServices() {

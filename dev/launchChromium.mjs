@@ -5,8 +5,8 @@ import { chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-export function launchChromium() {
-  return chromium.launch({ executablePath: process.env.CHROMIUM_PATH || findExecutable() });
+export function launchChromium(args = []) {
+  return chromium.launch({ args, executablePath: process.env.CHROMIUM_PATH || findExecutable() });
 }
 
 function findExecutable() {

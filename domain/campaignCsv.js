@@ -29,6 +29,7 @@ const COLUMNS = [
   'address',
   'lat',
   'lng',
+  'isLocationApproximate',
   'phone',
   'bookingPhone',
   'campaignUrl',

@@ -12,6 +12,12 @@ export function sortByDeadline(campaigns) {
   return [...campaigns].sort(compareDeadlines);
 }
 
+/** Completed campaigns are history, so the latest comes first. */
+export function sortForFilter(campaigns, filter) {
+  const sorted = sortByDeadline(campaigns);
+  return filter === 'completed' ? sorted.reverse() : sorted;
+}
+
 /** The campaigns of each entry of FILTERS. */
 export function groupByFilter(campaigns, today) {
   const { urgent, active, completed, overdue } = groupByStatus(campaigns, today);

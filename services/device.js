@@ -1,4 +1,5 @@
 /** The operating system's language, time zone, random ids and app events. */
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, BackHandler } from 'react-native';
@@ -16,6 +17,8 @@ export const device = {
   getTimeZone: () => getCalendars()[0].timeZone,
 
   createId: () => randomUUID(),
+
+  reloadApp: () => reloadAppAsync(),
 
   subscribeToForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => {

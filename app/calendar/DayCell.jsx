@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  visitMark: { position: 'absolute', top: 3, right: 1 },
+  visitMark: { position: 'absolute', top: 3, left: '50%', marginLeft: 9 },
   marks: { flexDirection: 'row', alignItems: 'center', gap: 2, height: 14 },
   dot: { width: 6, height: 6, borderRadius: RADII.pill },
   completedDot: { opacity: 0.35 },

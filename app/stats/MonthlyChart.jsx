@@ -18,17 +18,22 @@ const MIN_BAR_HEIGHT = 4;
 
 export function MonthlyChart({ selectedMonth, onSelectMonth }) {
   const { t } = useTranslation();
-  const { formatWon } = useFormatters();
+  const { formatWon, formatMonthName } = useFormatters();
   const campaigns = useCampaigns();
   const currentMonth = getMonthOfDay(useToday());
   const year = getYearOfMonth(selectedMonth);
   const totals = getTwelveMonthTotals(campaigns, getChartEndMonth(selectedMonth, currentMonth));
   const maxTotal = Math.max(...totals.map(({ total }) => total));
+  const selectedTotal = totals.find(({ month }) => month === selectedMonth).total;
   if (maxTotal === 0) return null;
 
   return (
     <View>
-      <SectionHeader title={t('stats.byMonth')} />
+      <SectionHeader title={t('stats.byMonth')}>
+        <AppText variant="label">
+          {formatMonthName(selectedMonth)} · {formatWon(selectedTotal)}
+        </AppText>
+      </SectionHeader>
       <Panel>
         <View style={styles.bars}>
           {totals.map(({ month, total }) => (

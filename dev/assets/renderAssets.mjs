@@ -1,4 +1,4 @@
-/** Renders the icons and the splash image from assets/logo.svg: `node dev/assets/renderAssets.mjs`. */
+/** `npm run build:assets`: renders every PNG in assets/ from assets/logo.svg. */
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -51,6 +51,7 @@ const IMAGES = [
   { fileName: 'adaptive-icon.png', size: 1024, viewSize: 330, content: MARK },
   { fileName: 'monochrome-icon.png', size: 1024, viewSize: 360, content: SILHOUETTE },
   { fileName: 'notification-icon.png', size: 96, viewSize: 160, content: SILHOUETTE },
+  { fileName: 'logo.png', size: 768, viewSize: 200, content: LOGO },
   { fileName: 'splash.png', size: 1024, viewSize: 224, content: SPLASH },
 ];
 

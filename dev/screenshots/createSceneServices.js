@@ -38,7 +38,7 @@ function createSceneActions(services, server, campaigns) {
       }
     },
     stallDownload: () => database.stopAnswering(),
-    failDownload: () => database.failListeners('unreachable'),
+    failDownload: () => database.goOffline(),
     failStorage: () => services.storage.failReads(),
     stallSignIn: () => (auth.signIn = waitForever),
     failSignIn: () => (auth.signIn = rejectAsUnreachable),
@@ -52,7 +52,8 @@ function createSceneActions(services, server, campaigns) {
   };
 }
 
-export function createSceneServices({ language, account = 'demo', launchActions = [] }) {
+/** The screen benchmark passes `storedEntries` and reads `window.launchTime`. */
+export function createSceneServices({ language, account, launchActions = [], storedEntries }) {
   const server = createMemoryServer();
   const campaigns = ACCOUNTS[account](language);
   server.seedCampaigns(USER.uid, campaigns);
@@ -65,5 +66,7 @@ export function createSceneServices({ language, account = 'demo', launchActions 
   };
   window.sceneActions = createSceneActions(services, server, campaigns);
   launchActions.forEach((name) => window.sceneActions[name]());
+  if (storedEntries) services.storage.multiSet(storedEntries);
+  window.launchTime = performance.now();
   return services;
 }

@@ -18,7 +18,10 @@ export function buildPreview() {
 }
 
 /** `sceneOptions` reach createSceneServices.js. Close the page's context when done. */
-export async function openPreview(browser, { width, colorScheme, sceneOptions, onError }) {
+export async function openPreview(
+  browser,
+  { width, colorScheme, sceneOptions, initScript, onError },
+) {
   const { height, insets } = PHONES[width];
   const context = await browser.newContext({
     viewport: { width, height },
@@ -35,6 +38,7 @@ export async function openPreview(browser, { width, colorScheme, sceneOptions, o
   });
   await context.clock.setSystemTime(START_TIME);
   await context.addInitScript((options) => (window.screenshotOptions = options), sceneOptions);
+  if (initScript) await context.addInitScript(initScript);
 
   const page = await context.newPage();
   page.on('pageerror', onError);

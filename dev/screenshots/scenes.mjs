@@ -62,7 +62,7 @@ export const SCENES = {
     'home-day': [pressTestId('day-2027-03-15'), SCROLL],
     'home-free-day': [pressTestId('day-2027-03-18')],
     'home-loading': [STALL_DOWNLOAD],
-    'home-download-failed': [STALL_DOWNLOAD, runAction('failDownload')],
+    'home-download-failed': [runAtLaunch('failDownload')],
     list: [LIST],
     'list-overdue': [pressLabel(/^(기한 지남 1|1 overdue)$/)],
     'list-completed': [LIST, pressLabel(/^(완료|Completed) \d+$/)],

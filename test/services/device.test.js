@@ -1,7 +1,9 @@
+import { reloadAppAsync } from 'expo';
 import { getLocales } from 'expo-localization';
 import { AppState, BackHandler } from 'react-native';
 import { device } from '@/services/device';
 
+jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'random-uuid' }));
 jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Europe/Paris' }],
@@ -25,6 +27,12 @@ test('getTimeZone reads the native time zone', () => {
 
 test('createId returns a UUID from expo-crypto', () => {
   expect(device.createId()).toBe('random-uuid');
+});
+
+test('reloadApp restarts the JavaScript runtime', () => {
+  device.reloadApp();
+
+  expect(reloadAppAsync).toHaveBeenCalledWith();
 });
 
 test('subscribeToForeground reports only the active state', () => {

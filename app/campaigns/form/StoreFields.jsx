@@ -3,6 +3,7 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { FieldMessage } from '@/components/FieldMessage';
 import { SectionHeader } from '@/components/SectionHeader';
 import { normalizePhone } from '@/domain/phone';
 import { AddressField } from './AddressField';
@@ -29,6 +30,7 @@ export function StoreFields({ addressSearch }) {
       <SectionHeader title={t('form.storeSection', { context: campaignType })}>
         <CampaignTypeSwitch />
       </SectionHeader>
+      {campaignType === 'delivery' && <FieldMessage tone="info" message={t('form.deliveryHint')} />}
       {campaignType === 'visit' && (
         <View style={styles.fields}>
           <FieldRow>

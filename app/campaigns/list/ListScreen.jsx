@@ -8,7 +8,7 @@ import { CampaignList } from '@/components/CampaignList';
 import { Screen } from '@/components/Screen';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import { useToday } from '@/context/TodayContext';
-import { groupByFilter, searchCampaigns, sortByDeadline } from '@/domain/campaignList';
+import { groupByFilter, searchCampaigns, sortForFilter } from '@/domain/campaignList';
 import { useCampaigns } from '@/hooks/useCampaigns';
 import { FilterChips } from './FilterChips';
 import { NoResults } from './NoResults';
@@ -41,7 +41,7 @@ function FilteredList({ initialFilter }) {
     () => groupByFilter(searchCampaigns(campaigns, query), today),
     [campaigns, query, today],
   );
-  const rows = useMemo(() => sortByDeadline(groups[filter]), [groups, filter]);
+  const rows = useMemo(() => sortForFilter(groups[filter], filter), [groups, filter]);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });

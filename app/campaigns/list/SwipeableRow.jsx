@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     width: 80,
     alignItems: 'center',
     justifyContent: 'center',
-    marginLeft: 8,
+    marginLeft: 8 - SCREEN_MARGIN,
     marginRight: SCREEN_MARGIN,
     borderRadius: RADII.card,
   },
