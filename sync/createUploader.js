@@ -1,13 +1,8 @@
 /** Uploads pending records, each in its own write, so that a refused one blocks no other. */
-import { Semaphore } from 'async-mutex';
 import { createRetryTimer } from './createRetryTimer';
 import { getServerFields } from './recordVersions';
 
-/** The Firestore SDK's cost per write grows with the length of its write queue. */
-const MAX_CONCURRENT_WRITES = 50;
-
 export function createUploader({ store, database, uid, mergeDocuments, onRefusal, onFailure }) {
-  const semaphore = new Semaphore(MAX_CONCURRENT_WRITES);
   const retryTimer = createRetryTimer(uploadPendingRecords);
   const activePaths = new Set();
   /** The refused `updatedAt` by path. That version is not sent again until retryUploads. */
@@ -42,9 +37,7 @@ export function createUploader({ store, database, uid, mergeDocuments, onRefusal
 
   async function uploadRecord(path) {
     const record = store.getRecord(path);
-    const fields = await semaphore.runExclusive(() =>
-      isStopped ? null : exchangeRecord(path, record),
-    );
+    const fields = await exchangeRecord(path, record);
     if (isStopped) return;
     if (fields) {
       // An acknowledged write merges like a download, so an edit made meanwhile stays pending.

@@ -26,10 +26,10 @@ function startCountingBatches() {
 test('5,000 acknowledgements that arrive one by one are stored in batches', async () => {
   for (const id of IDS) await device.store.createCampaign(id, REQUIRED_FIELDS);
   const { writeDocument } = device.database;
-  let nextWriteTime = Date.now();
+  let latestDelay = Promise.resolve();
   device.database.writeDocument = async (...args) => {
-    nextWriteTime += 1;
-    await new Promise((resolve) => setTimeout(resolve, nextWriteTime - Date.now()));
+    latestDelay = latestDelay.then(() => new Promise((resolve) => setTimeout(resolve, 1)));
+    await latestDelay;
     return writeDocument(...args);
   };
 
