@@ -52,6 +52,7 @@ describe('the cursor', () => {
 });
 
 test('a document that could not be stored is downloaded again', async () => {
+  await advanceTime(500);
   device.storage.failWrites();
   seedCampaign({ id: 'b' });
   await advanceTime(600);
