@@ -2,7 +2,7 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { sortByDeadline } from './campaignList';
-import { getLocalDay, getMonthRange } from './dates';
+import { getLocalDay, getMonthRange, shiftMonth } from './dates';
 import { hasVisit } from './visits';
 
 const DAYS_PER_WEEK = 7;
@@ -35,10 +35,15 @@ function groupByDay(campaigns, getDay) {
 /** The month's deadlines in date order, and its deadlines and time-ordered visits per day. */
 export function getMonthSchedule(campaigns, month) {
   const { start, end } = getMonthRange(month);
-  const deadlines = sortByDeadline(campaigns.filter(({ deadline }) => deadline.startsWith(month)));
-  const visits = campaigns
-    .filter(({ visitAt }) => visitAt !== null && visitAt >= start && visitAt < end)
-    .filter(hasVisit)
+  const nextMonth = shiftMonth(month, 1);
+  // One pass over all campaigns; the rest of the work is on this month's few.
+  const candidates = campaigns.filter(
+    ({ deadline, visitAt }) =>
+      (deadline >= month && deadline < nextMonth) || (visitAt >= start && visitAt < end),
+  );
+  const deadlines = sortByDeadline(candidates.filter(({ deadline }) => deadline.startsWith(month)));
+  const visits = candidates
+    .filter((campaign) => hasVisit(campaign) && campaign.visitAt >= start && campaign.visitAt < end)
     .sort((first, second) => first.visitAt - second.visitAt);
 
   return {

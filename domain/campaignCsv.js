@@ -1,5 +1,5 @@
 /** Writes campaigns as a CSV file that Korean Excel opens correctly. */
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO9075 } from 'date-fns/formatISO9075';
 import { unparse } from 'papaparse';
 import { sortByDeadline } from './campaignList';
 import { getStatus } from './status';
@@ -43,7 +43,7 @@ function getCell(campaign, column, { today, t }) {
   const value = campaign[column];
   if (column === 'status') return t(`status.${getStatus(campaign, today)}`);
   if (column === 'campaignType' || column === 'category') return t(`${column}.${value}`);
-  if (column.endsWith('At') && value !== null) return lightFormat(value, 'yyyy-MM-dd HH:mm');
+  if (column.endsWith('At') && value !== null) return formatISO9075(value);
   return value;
 }
 

@@ -29,12 +29,22 @@ export function foldText(text) {
   return text.toLowerCase().replace(/\s+/g, '');
 }
 
+const SPECIAL_CHARACTERS = /[.*+?^${}()|[\]\\]/g;
+
+/** Matches `word` in any case and with any spacing. This is faster than folding every text. */
+function createWordPattern(word) {
+  const characters = [...word].map((character) => character.replace(SPECIAL_CHARACTERS, '\\$&'));
+  return new RegExp(characters.join('\\s*'), 'i');
+}
+
 /** The campaigns whose title, store, platform and notes contain every word of `query`. */
 export function searchCampaigns(campaigns, query) {
-  const words = query.normalize('NFC').toLowerCase().match(/\S+/g);
-  if (words === null) return campaigns;
-  return campaigns.filter(({ title, storeName, platform, notes }) => {
-    const text = foldText(`${title}|${storeName}|${platform}|${notes}`);
-    return words.every((word) => text.includes(word));
-  });
+  let matches = campaigns;
+  for (const word of query.normalize('NFC').match(/\S+/g) ?? []) {
+    const pattern = createWordPattern(word);
+    matches = matches.filter(({ title, storeName, platform, notes }) =>
+      pattern.test(`${title}\0${storeName}\0${platform}\0${notes}`),
+    );
+  }
+  return matches;
 }

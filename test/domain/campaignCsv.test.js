@@ -24,7 +24,7 @@ test("writes labels in the user's language, plain numbers and local times", () =
     상태: '완료',
     카테고리: '맛집',
     '제공 혜택': '45000',
-    '포스팅 완료': '2027-03-01 00:30',
+    '포스팅 완료': '2027-03-01 00:30:00',
     '페이백 받음': '',
   });
 });
