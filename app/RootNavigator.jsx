@@ -1,12 +1,6 @@
 /** The native stack: Sign-in without a session, otherwise the tabs and the screens above them. */
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useTheme } from '@/context/ThemeContext';
@@ -33,22 +27,10 @@ function getNavigationTheme({ colorScheme, colors }) {
 export function RootNavigator() {
   const theme = useTheme();
   const session = useSession();
-  const { notifications, splashScreen } = useServices();
-  const navigationRef = useNavigationContainerRef();
-
-  useEffect(() => {
-    if (!session) return undefined;
-    return notifications.subscribeToTaps(() =>
-      navigationRef.navigate('Tabs', { screen: 'Home' }, { pop: true }),
-    );
-  }, [session, notifications, navigationRef]);
+  const { splashScreen } = useServices();
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={getNavigationTheme(theme)}
-      onReady={splashScreen.hideSplash}
-    >
+    <NavigationContainer theme={getNavigationTheme(theme)} onReady={splashScreen.hideSplash}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {session ? (
           <>

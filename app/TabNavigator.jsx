@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { useTheme } from '@/context/ThemeContext';
+import { useOpenHomeOnReminderTap } from '@/hooks/useOpenHomeOnReminderTap';
 import { useTimeZoneReload } from '@/hooks/useTimeZoneReload';
 import { HomeScreen } from './calendar/HomeScreen';
 import { ListScreen } from './campaigns/list/ListScreen';
@@ -26,6 +27,7 @@ export function TabNavigator() {
   const { colors, textStyles } = useTheme();
   const insets = useSafeAreaInsets();
   const { color, ...labelStyle } = textStyles.chip;
+  useOpenHomeOnReminderTap();
   useTimeZoneReload();
 
   return (

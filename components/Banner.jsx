@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
@@ -8,6 +9,8 @@ import { TextButton } from './TextButton';
 /** A warning that stays on the screen. `action` is `{ label, onPress }`. */
 export function Banner({ icon, message, action, style }) {
   const { colors } = useTheme();
+  useAnnouncement(message);
+
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors.urgentTint }, style]}>
       <Icon name={icon} color={colors.urgent} />

@@ -32,11 +32,11 @@ export const CampaignCard = memo(function CampaignCard({
   const detail = isInDayList ? campaign.platform : formatDay(campaign.deadline);
   const caption = [t(`category.${campaign.category}`), detail].filter(Boolean).join(' · ');
   const syncLabel = campaign.pendingSync && t('sync.pendingRecord');
-  const spokenParts = [campaign.title, caption, deadlineLabel, stageLabel, syncLabel];
+  const labelParts = [campaign.title, caption, deadlineLabel, stageLabel, syncLabel];
 
   return (
     <Touchable
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       testID="campaign-card"
       onPress={() => navigation.navigate('CampaignDetail', { id: campaign.id })}
       style={[styles.card, { backgroundColor: categoryColors.tint }]}

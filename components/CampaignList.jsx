@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { FLOATING_BUTTON_CLEARANCE, SCREEN_MARGIN } from '@/constants/layout';
+import { FLOATING_BUTTON_INSET, SCREEN_MARGIN } from '@/constants/layout';
+import { ListCell } from './ListCell';
 
 const getCampaignId = (campaign) => campaign.id;
 
@@ -13,6 +14,7 @@ export function CampaignList({ campaigns, ...listProps }) {
     <FlashList
       data={campaigns}
       keyExtractor={getCampaignId}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={RowGap}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardDismissMode="on-drag"
@@ -28,6 +30,6 @@ function RowGap() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_INSET },
   gap: { height: 8 },
 });

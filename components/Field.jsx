@@ -21,7 +21,7 @@ export function Field({ label, labelSuffix, error, isFocused, backgroundColor, s
         </View>
       )}
       <View style={[styles.box, { backgroundColor: fill, borderColor }]}>{children}</View>
-      {error && <FieldMessage tone="error" message={error} />}
+      {error && <FieldMessage severity="error" message={error} />}
     </View>
   );
 }

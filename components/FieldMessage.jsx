@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-const TONES = {
+const SEVERITY_STYLES = {
   error: { icon: 'alert-circle', token: 'danger' },
   warning: { icon: 'warning-outline', token: 'warning' },
   success: { icon: 'checkmark-circle', token: 'primary' },
@@ -11,11 +12,13 @@ const TONES = {
 };
 
 /** A line of feedback under a field. */
-export function FieldMessage({ tone, message }) {
+export function FieldMessage({ severity, message }) {
   const { colors } = useTheme();
-  const { icon, token } = TONES[tone];
+  const { icon, token } = SEVERITY_STYLES[severity];
+  useAnnouncement(severity !== 'info' && message);
+
   return (
-    <View aria-live="polite" style={styles.row}>
+    <View style={styles.row}>
       <Icon name={icon} size={16} color={colors[token]} style={styles.icon} />
       <AppText variant="caption" color={colors[token]} style={styles.message}>
         {message}

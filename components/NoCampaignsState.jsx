@@ -7,7 +7,7 @@ import { CardSkeletons } from './CardSkeletons';
 import { EmptyState } from './EmptyState';
 
 /**
- * Stands where a view has no campaigns to show. Until this device's first download has finished it
+ * The empty state of a view of campaigns. Until this device's first download has finished it
  * shows that download's state, because the account may not be empty.
  */
 export function NoCampaignsState({ title, message, deadline }) {

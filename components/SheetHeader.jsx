@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 
 export function SheetHeader({ icon, title, message, isDestructive }) {
   const { colors } = useTheme();
+  useAnnouncement(title);
+
   return (
     <View style={styles.header}>
       {icon && (

@@ -45,7 +45,7 @@ export function SheetHost({ children }) {
 function SheetOverlay({ onDismiss, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { device } = useServices();
+  const { device, notifications } = useServices();
   const insets = useSafeAreaInsets();
 
   useEffect(
@@ -56,6 +56,7 @@ function SheetOverlay({ onDismiss, children }) {
       }),
     [device, onDismiss],
   );
+  useEffect(() => notifications.subscribeToTaps(onDismiss), [notifications, onDismiss]);
 
   return (
     <Animated.View

@@ -4,10 +4,17 @@ import { useTheme } from '@/context/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export function TextButton({ label, variant = 'bodyStrong', color, style, onPress }) {
+export function TextButton({
+  label,
+  variant = 'bodyStrong',
+  color,
+  style,
+  onPress,
+  ...touchableProps
+}) {
   const { colors } = useTheme();
   return (
-    <Touchable onPress={() => onPress()} style={[styles.button, style]}>
+    <Touchable onPress={() => onPress()} style={[styles.button, style]} {...touchableProps}>
       <AppText variant={variant} color={color ?? colors.primary}>
         {label}
       </AppText>

@@ -1,7 +1,11 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
 import { Field } from './Field';
+
+/** These iOS keypads have no return key. React Native adds a button, labelled in English. */
+const KEYPAD_MODES = ['numeric', 'tel'];
 
 /**
  * A text input in a Field, with optional `prefix` and `suffix` elements. Callers must not pass
@@ -19,10 +23,13 @@ export function TextField({
   onBlur,
   ...inputProps
 }) {
+  const { t } = useTranslation();
   const { colors, textStyles } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   // On iOS a line height pushes the text of a single-line input off centre.
   const { lineHeight, ...textStyle } = textStyles.input;
+  const { inputMode, enterKeyHint } = inputProps;
+  const keypadLabel = KEYPAD_MODES.includes(inputMode) ? t(`actions.${enterKeyHint}`) : undefined;
 
   function handleFocus() {
     setIsFocused(true);
@@ -41,6 +48,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
+        inputAccessoryViewButtonLabel={keypadLabel}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[

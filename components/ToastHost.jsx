@@ -1,5 +1,6 @@
 /** Draws the toasts of context/toasts.js above the bottom bars and the keyboard. */
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { RADII, SCREEN_MARGIN } from '@/constants/layout';
@@ -13,16 +14,25 @@ const TOAST_TYPES = {
   error: (toast) => <ToastCard icon="alert-circle" toast={toast} />,
 };
 
-/** Leaves the tab bar and the floating button free to tap. */
-const BOTTOM_CLEARANCE = 140;
+/** These leave the floating button, and the Save bar above an open keyboard, free to tap. */
+const BOTTOM_OFFSET = 140;
+const KEYBOARD_OFFSET = 88;
 
+/** The library's own keyboard handling covers only iOS. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
-    <Toast config={TOAST_TYPES} position="bottom" bottomOffset={insets.bottom + BOTTOM_CLEARANCE} />
+    <Toast
+      config={TOAST_TYPES}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
+    />
   );
 }
 
+/** The action is not `cancelable`, or the toast's swipe would take any tap that moves slightly. */
 function ToastCard({ icon, toast }) {
   const { colors } = useTheme();
   const { action } = toast.props;
@@ -41,7 +51,14 @@ function ToastCard({ icon, toast }) {
       <AppText color={colors.onInverse} style={styles.message}>
         {toast.text1}
       </AppText>
-      {action && <TextButton label={action.label} color={colors.brandYellow} onPress={runAction} />}
+      {action && (
+        <TextButton
+          label={action.label}
+          color={colors.brandYellow}
+          cancelable={false}
+          onPress={runAction}
+        />
+      )}
     </View>
   );
 }

@@ -6,14 +6,18 @@ import { campaignSchema } from './campaignSchema';
 const FORM_FIELDS = Object.keys(campaignSchema.shape);
 
 /** A delivery hides these fields, so they are neither validated nor changed. */
-const deliverySchema = campaignSchema.omit({
-  visitAt: true,
-  storeName: true,
-  phone: true,
-  bookingPhone: true,
-  address: true,
-  bookingUrl: true,
-});
+export const STORE_FIELDS = [
+  'visitAt',
+  'storeName',
+  'phone',
+  'bookingPhone',
+  'address',
+  'bookingUrl',
+];
+
+const deliverySchema = campaignSchema.omit(
+  Object.fromEntries(STORE_FIELDS.map((field) => [field, true])),
+);
 
 export function getFormSchema(campaignType) {
   return campaignType === 'delivery' ? deliverySchema : campaignSchema;
@@ -21,7 +25,8 @@ export function getFormSchema(campaignType) {
 
 export function convertToFormValue(field, storedValue) {
   if (field === 'visitAt') return storedValue;
-  return typeof storedValue === 'number' ? groupThousands(storedValue) : (storedValue ?? '');
+  if (!storedValue) return '';
+  return typeof storedValue === 'number' ? groupThousands(storedValue) : storedValue;
 }
 
 /** The form values of `campaign`, which for a new campaign holds at most a deadline. */

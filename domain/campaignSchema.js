@@ -25,7 +25,8 @@ export const amountSchema = z
   .transform(parseAmount)
   .pipe(z.number('amountInvalid').max(MAX_AMOUNT, 'amountTooLarge'));
 
-const optionalAmountSchema = z
+/** The form shows 0 as an empty field's placeholder, so typing never has to replace a digit. */
+const amountOrZeroSchema = z
   .string()
   .transform((text) => text.trim() || '0')
   .pipe(amountSchema);
@@ -60,9 +61,9 @@ export const campaignSchema = z.object({
   platform: createTextSchema(MAX_LENGTHS.platform),
   deadline: z.iso.date('deadlineRequired'),
   visitAt: z.int().nonnegative('dateInvalid').nullable(),
-  benefitValue: amountSchema,
-  paybackAmount: optionalAmountSchema,
-  spentAmount: optionalAmountSchema,
+  benefitValue: amountOrZeroSchema,
+  paybackAmount: amountOrZeroSchema,
+  spentAmount: amountOrZeroSchema,
   storeName: createTextSchema(MAX_LENGTHS.storeName),
   phone: phoneSchema,
   bookingPhone: bookingPhoneSchema,

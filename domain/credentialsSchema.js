@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 const MIN_PASSWORD_LENGTH = 8;
 
-const email = z
+const emailSchema = z
   .string()
   .normalize('NFKC')
   .trim()
@@ -11,10 +11,10 @@ const email = z
   .pipe(z.email({ pattern: z.regexes.rfc5322Email, error: 'emailInvalid' }));
 
 export const CREDENTIALS_SCHEMAS = {
-  signIn: z.object({ email, password: z.string().min(1, 'passwordRequired') }),
+  signIn: z.object({ email: emailSchema, password: z.string().min(1, 'passwordRequired') }),
   createAccount: z.object({
-    email,
+    email: emailSchema,
     password: z.string().min(MIN_PASSWORD_LENGTH, 'passwordTooShort'),
   }),
-  resetPassword: z.object({ email }),
+  resetPassword: z.object({ email: emailSchema }),
 };

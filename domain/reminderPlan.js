@@ -2,13 +2,14 @@
  * Plans one notification per day. No code runs when a notification fires, so each day's counts are
  * computed in advance.
  */
+import { max } from 'date-fns/max';
 import { combineDayAndTime, getLocalDay, shiftDay } from './dates';
 import { isCompleted, MAX_URGENT_DAYS_LEFT } from './status';
 
 /** iOS keeps 64 pending notifications and drops the rest without an error. */
 const MAX_REMINDER_COUNT = 60;
 /** iOS rejects a notification whose time passes before the request reaches the system. */
-const MIN_LEAD_TIME_MS = 3000;
+const MIN_LEAD_TIME_MS = 5000;
 
 function countOpenDeadlines(campaigns, today) {
   const dueCounts = new Map();
@@ -31,17 +32,26 @@ function countUrgentCampaigns(dueCounts) {
   return urgentCounts;
 }
 
-/** `{ time, dueCount, urgentCount }` for the next 60 days on which a campaign is urgent. */
-export function planReminders(campaigns, reminderTime, now) {
-  const dueCounts = countOpenDeadlines(campaigns, getLocalDay(now));
+/**
+ * `{ time, dueCount, urgentCount }` for the next 60 days on which a campaign is urgent. Today is
+ * left out once its time has passed, unless `isTodayPending`: Android can deliver an hour late,
+ * and a reschedule in that hour must not lose the reminder.
+ */
+export function planReminders(campaigns, { reminderTime, now, isTodayPending }) {
+  const today = getLocalDay(now);
+  const earliestTime = now + MIN_LEAD_TIME_MS;
+  const includesToday = isTodayPending || combineDayAndTime(today, reminderTime) > now;
+  const firstDay = includesToday ? today : shiftDay(today, 1);
+  const dueCounts = countOpenDeadlines(campaigns, today);
   const urgentCounts = countUrgentCampaigns(dueCounts);
 
-  const reminders = [];
-  for (const day of [...urgentCounts.keys()].sort()) {
-    const time = combineDayAndTime(day, reminderTime);
-    if (time - now < MIN_LEAD_TIME_MS) continue;
-    reminders.push({ time, dueCount: dueCounts.get(day) ?? 0, urgentCount: urgentCounts.get(day) });
-    if (reminders.length === MAX_REMINDER_COUNT) break;
-  }
-  return reminders;
+  return [...urgentCounts.keys()]
+    .filter((day) => day >= firstDay)
+    .sort()
+    .slice(0, MAX_REMINDER_COUNT)
+    .map((day) => ({
+      time: max([combineDayAndTime(day, reminderTime), earliestTime]),
+      dueCount: dueCounts.get(day) ?? 0,
+      urgentCount: urgentCounts.get(day),
+    }));
 }

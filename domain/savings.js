@@ -29,8 +29,8 @@ function filterPosted(campaigns, { start, end }) {
 export function getMonthSavings(campaigns, month) {
   const posted = filterPosted(campaigns, getMonthRange(month)).sort(comparePostTimes);
   const categories = CATEGORIES.map((category) => {
-    const members = posted.filter((campaign) => campaign.category === category);
-    return { category, campaigns: members, total: sumSavings(members) };
+    const categoryCampaigns = posted.filter((campaign) => campaign.category === category);
+    return { category, campaigns: categoryCampaigns, total: sumSavings(categoryCampaigns) };
   })
     .filter((group) => group.campaigns.length > 0)
     .sort((first, second) => second.total - first.total);

@@ -4,21 +4,19 @@ import { useSession } from '@/context/SessionContext';
 import { useSettings } from './useSettings';
 
 /** The daily reminder on this device: it is off while the notification permission is denied. */
-export function useReminders({ onPermissionDenied } = {}) {
+export function useReminders({ onPermissionResult } = {}) {
   const { reminders } = useSession();
   const { reminderEnabled } = useSettings();
   const isPermissionDenied = useSessionQuery('isPermissionDenied');
-  const toggle = useMutation({
+  const mutation = useMutation({
     mutationFn: (isEnabled) => reminders.setReminderEnabled(isEnabled),
-    onSuccess: () => {
-      if (reminders.isPermissionDenied()) onPermissionDenied?.();
-    },
+    onSuccess: () => onPermissionResult?.(!reminders.isPermissionDenied()),
     meta: { errorKey: 'errors.saveFailed' },
   });
 
   return {
-    isEnabled: toggle.isPending ? toggle.variables : reminderEnabled && !isPermissionDenied,
+    isEnabled: mutation.isPending ? mutation.variables : reminderEnabled && !isPermissionDenied,
     isPermissionDenied,
-    setReminderEnabled: toggle.mutate,
+    setReminderEnabled: mutation.mutate,
   };
 }

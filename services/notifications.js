@@ -2,6 +2,7 @@
 import { sendIntent } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { getLocalDay } from '@/domain/dates';
 
 export const REMINDER_CHANNEL_ID = 'reminders';
 
@@ -28,6 +29,12 @@ export const notifications = {
 
   isPermissionGranted: async () => canNotify(await Notifications.getPermissionsAsync()),
 
+  /** Whether the reminder on the local date of `time` is scheduled and not yet delivered. */
+  async isReminderPending(time) {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.some((request) => request.identifier === getReminderId(time));
+  },
+
   subscribeToTaps(listener) {
     const subscription = Notifications.addNotificationResponseReceivedListener(() => listener());
     return () => subscription.remove();
@@ -44,4 +51,9 @@ export const notifications = {
 /** iOS delivers under provisional authorization, although `granted` is false then. */
 export function canNotify({ granted, ios }) {
   return granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+}
+
+/** One identifier per local date, so that scheduling a day again replaces its reminder. */
+export function getReminderId(time) {
+  return `reminder-${getLocalDay(time)}`;
 }

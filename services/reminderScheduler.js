@@ -2,9 +2,8 @@
  * The ReminderScheduler on expo-notifications. Each reminder is a one-shot notification, because a
  * daily trigger would repeat one day's counts.
  */
-import { lightFormat } from 'date-fns/lightFormat';
 import * as Notifications from 'expo-notifications';
-import { canNotify, REMINDER_CHANNEL_ID } from './notifications';
+import { canNotify, getReminderId, REMINDER_CHANNEL_ID } from './notifications';
 
 /** iOS converts the date to whole seconds from now and rejects an interval that is not positive. */
 const MIN_DELAY_MS = 2_000;
@@ -14,7 +13,7 @@ export const reminderScheduler = {
   async schedule(time, body) {
     if (time.getTime() - Date.now() < MIN_DELAY_MS) return;
     await Notifications.scheduleNotificationAsync({
-      identifier: `reminder-${lightFormat(time, 'yyyy-MM-dd')}`,
+      identifier: getReminderId(time),
       content: { body, sound: 'default' },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,

@@ -40,10 +40,15 @@ export function createReminders({ store, services, t, onPermissionChange }) {
 
   async function replaceScheduledReminders() {
     const { reminderEnabled, reminderTime } = store.getSettings();
+    const isTodayPending = await notifications.isReminderPending(Date.now());
     await reminderScheduler.cancelAll();
     if (!reminderEnabled || !isPermissionGranted) return;
 
-    const plan = planReminders(store.getCampaigns(), reminderTime, Date.now());
+    const plan = planReminders(store.getCampaigns(), {
+      reminderTime,
+      now: Date.now(),
+      isTodayPending,
+    });
     for (const { time, dueCount, urgentCount } of plan) {
       const body = t('reminder.body', { dueCount, urgentCount });
       await reminderScheduler.schedule(time, body).catch(crashReporter.recordError);

@@ -53,7 +53,9 @@ export function EmailForm() {
     if (requestMode === 'createAccount') return auth.createAccount(email, password);
     return auth.signIn({ providerId: 'password', email, password });
   });
-  const submitForm = handleSubmit((values) => request.mutate({ requestMode: mode, ...values }));
+  const submitForm = handleSubmit((values) => {
+    if (!request.isPending) request.mutate({ requestMode: mode, ...values });
+  });
 
   return (
     <View style={styles.form}>

@@ -14,7 +14,7 @@ import { EmailForm } from './EmailForm';
 import { SocialButtons } from './SocialButtons';
 
 /** Keeps the password field and the submit button above the keyboard. */
-const KEYBOARD_CLEARANCE = 160;
+const KEYBOARD_OFFSET = 160;
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function SignInScreen({ navigation }) {
     <Screen backgroundColor={colors.brandYellow} statusBarStyle="dark">
       <KeyboardAwareScrollView
         bounces={false}
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

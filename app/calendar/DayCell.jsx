@@ -21,7 +21,7 @@ export function DayCell({ day, label, deadlines, visitCount, isSunday, isSelecte
   const openCampaign = deadlines.find((campaign) => !isCompleted(campaign));
   const status = openCampaign && getStatus(openCampaign, today);
 
-  const spokenParts = [
+  const labelParts = [
     label,
     isToday && t('home.today'),
     deadlines.length > 0 && t('home.dueCount', { count: deadlines.length }),
@@ -31,7 +31,7 @@ export function DayCell({ day, label, deadlines, visitCount, isSunday, isSelecte
 
   return (
     <Touchable
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       testID={`day-${day}`}
       onPress={onPress}

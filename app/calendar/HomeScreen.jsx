@@ -18,15 +18,23 @@ import { AgendaHeader } from './AgendaHeader';
 import { MonthGrid } from './MonthGrid';
 import { UrgentStrip } from './UrgentStrip';
 
-/** With this selection the screen follows today, also across midnight. */
 const NO_SELECTION = { month: undefined, day: undefined };
 
 const renderDayRow = ({ item }) => <CampaignCard campaign={item} isInDayList />;
 const renderMonthRow = ({ item }) => <CampaignCard campaign={item} />;
 
-export function HomeScreen() {
-  const { t } = useTranslation();
+/** A new day, or a tap on a reminder, clears the selection. */
+export function HomeScreen({ route }) {
   const today = useToday();
+  return (
+    <Screen>
+      <Calendar key={`${today}/${route.params?.requestedAt}`} today={today} />
+    </Screen>
+  );
+}
+
+function Calendar({ today }) {
+  const { t } = useTranslation();
   const campaigns = useCampaigns();
   const [selection, setSelection] = useState(NO_SELECTION);
 
@@ -65,13 +73,13 @@ export function HomeScreen() {
   );
 
   return (
-    <Screen>
+    <>
       <CampaignList
         campaigns={deadlines}
         renderItem={listedDay ? renderDayRow : renderMonthRow}
         ListHeaderComponent={header}
       />
       <AddCampaignButton deadline={selection.day} />
-    </Screen>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { NavigationBar } from '@/components/NavigationBar';
@@ -8,6 +8,9 @@ import { Screen } from '@/components/Screen';
 export function DeletedCampaignScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // A screen that is closing after this device's own delete stays blank.
+  if (!useIsFocused()) return <Screen />;
+
   return (
     <Screen>
       <NavigationBar />

@@ -10,6 +10,7 @@ import { TextField } from '@/components/TextField';
 import { useIsOnline } from '@/context/NetworkContext';
 import { useServices } from '@/context/ServicesContext';
 import { useDeleteAccount, useSession } from '@/context/SessionContext';
+import { showErrorToast } from '@/context/toasts';
 import { getErrorKey } from '@/domain/ServiceError';
 import { useCampaigns } from '@/hooks/useCampaigns';
 
@@ -33,7 +34,11 @@ export function DeleteAccountSheet({ onClose }) {
     return credentials && deleteAccount(credentials);
   }
 
-  const deletion = useMutation({ mutationFn: authenticateAndDelete });
+  // A toast, because the user can dismiss the sheet while the request is running.
+  const deletion = useMutation({
+    mutationFn: authenticateAndDelete,
+    onError: (error) => showErrorToast(`${t('deleteAccount.failed')} ${t(getErrorKey(error))}`),
+  });
   const keyword = t('deleteAccount.keyword');
   const isConfirmed = confirmation.normalize('NFC').trim().toUpperCase() === keyword;
   const canDelete = isOnline && isConfirmed && !(needsPassword && password === '');
@@ -64,9 +69,6 @@ export function DeleteAccountSheet({ onClose }) {
         />
       )}
       {!isOnline && <Banner icon="cloud-offline-outline" message={t('deleteAccount.offline')} />}
-      {isOnline && deletion.isError && (
-        <Banner icon="alert-circle-outline" message={t(getErrorKey(deletion.error))} />
-      )}
       <Button
         variant="danger"
         label={t('deleteAccount.action')}

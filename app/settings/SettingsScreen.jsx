@@ -12,7 +12,7 @@ import { ReminderSection } from './ReminderSection';
 import { TemplateSection } from './TemplateSection';
 
 /** Keeps the template's placeholder buttons and preview above the keyboard. */
-const KEYBOARD_CLEARANCE = 148;
+const KEYBOARD_OFFSET = 148;
 
 export function SettingsScreen() {
   const { colors } = useTheme();
@@ -20,7 +20,7 @@ export function SettingsScreen() {
     <Screen backgroundColor={colors.brandGreen} statusBarStyle="light">
       <KeyboardAwareScrollView
         bounces={false}
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

@@ -20,7 +20,7 @@ export function TemplateSection() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { smsTemplate } = useSettings();
-  const saveLater = useDebouncedCallback(useSaveSettings(), AUTOSAVE_DELAY_MS);
+  const saveSettingsDebounced = useDebouncedCallback(useSaveSettings(), AUTOSAVE_DELAY_MS);
   const selectionRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   // The typed text, held until it is stored and the field has lost focus, so that a sync event
@@ -33,7 +33,7 @@ export function TemplateSection() {
 
   function changeTemplate(text) {
     setDraft(text);
-    if (text.length <= MAX_TEMPLATE_LENGTH) saveLater({ smsTemplate: text });
+    if (text.length <= MAX_TEMPLATE_LENGTH) saveSettingsDebounced({ smsTemplate: text });
   }
 
   function insertPlaceholder(placeholder) {
@@ -45,7 +45,7 @@ export function TemplateSection() {
 
   function handleBlur() {
     setIsFocused(false);
-    saveLater.flush();
+    saveSettingsDebounced.flush();
   }
 
   return (

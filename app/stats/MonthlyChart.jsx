@@ -14,7 +14,6 @@ import { useCampaigns } from '@/hooks/useCampaigns';
 import { useFormatters } from '@/hooks/useFormatters';
 
 const MAX_BAR_HEIGHT = 96;
-const MIN_BAR_HEIGHT = 4;
 
 export function MonthlyChart({ selectedMonth, onSelectMonth }) {
   const { t } = useTranslation();
@@ -25,7 +24,8 @@ export function MonthlyChart({ selectedMonth, onSelectMonth }) {
   const totals = getTwelveMonthTotals(campaigns, getChartEndMonth(selectedMonth, currentMonth));
   const maxTotal = Math.max(...totals.map(({ total }) => total));
   const selectedTotal = totals.find(({ month }) => month === selectedMonth).total;
-  if (maxTotal === 0) return null;
+  const yearTotal = getYearTotal(campaigns, year);
+  if (maxTotal === 0 && yearTotal === 0) return null;
 
   return (
     <View>
@@ -41,7 +41,7 @@ export function MonthlyChart({ selectedMonth, onSelectMonth }) {
               key={month}
               month={month}
               total={total}
-              height={Math.max((total / maxTotal) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT)}
+              height={total > 0 ? (total / maxTotal) * MAX_BAR_HEIGHT : 0}
               isSelected={month === selectedMonth}
               onPress={() => onSelectMonth(month)}
             />
@@ -49,7 +49,7 @@ export function MonthlyChart({ selectedMonth, onSelectMonth }) {
         </View>
         <PanelRow icon="ribbon-outline" label={t('stats.yearTotal', { year })}>
           <AppText variant="cardTitle" testID="year-total">
-            {formatWon(getYearTotal(campaigns, year))}
+            {formatWon(yearTotal)}
           </AppText>
         </PanelRow>
       </Panel>
@@ -80,5 +80,5 @@ function MonthBar({ month, total, height, isSelected, onPress }) {
 const styles = StyleSheet.create({
   bars: { flexDirection: 'row', paddingVertical: 12 },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 4 },
-  bar: { width: '68%', borderRadius: 6 },
+  bar: { width: '68%', minHeight: 4, borderRadius: 6 },
 });

@@ -10,20 +10,20 @@ import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
 import { Touchable } from '@/components/Touchable';
 import { RADII } from '@/constants/layout';
-import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
-import { showSuccessToast } from '@/context/toasts';
 import { getOutstandingPaybacks } from '@/domain/savings';
 import { useCampaigns } from '@/hooks/useCampaigns';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useUpdateCampaign } from '@/hooks/useUpdateCampaign';
 import { SummaryCard } from './SummaryCard';
-
-const renderRow = ({ item }) => <PaybackRow campaign={item} />;
+import { useMarkPaybackReceived } from './useMarkPaybackReceived';
 
 export function PaybacksScreen() {
   const { t } = useTranslation();
   const { campaigns, total } = getOutstandingPaybacks(useCampaigns());
+  const markReceived = useMarkPaybackReceived();
+  const renderRow = ({ item }) => (
+    <PaybackRow campaign={item} onReceived={() => markReceived(item)} />
+  );
 
   return (
     <Screen>
@@ -40,23 +40,12 @@ export function PaybacksScreen() {
   );
 }
 
-function PaybackRow({ campaign }) {
+function PaybackRow({ campaign, onReceived }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { haptics } = useServices();
   const navigation = useNavigation();
   const { formatDay, formatWon } = useFormatters();
-  const updateCampaign = useUpdateCampaign();
   const { id, title, category, paybackAmount, postedAt } = campaign;
-
-  async function markReceived() {
-    haptics.playTick();
-    if (!(await updateCampaign(id, { paybackAt: Date.now() }))) return;
-    showSuccessToast(t('paybacks.marked', { amount: formatWon(paybackAmount) }), {
-      label: t('actions.undo'),
-      onPress: () => updateCampaign(id, { paybackAt: null }),
-    });
-  }
 
   return (
     <View style={[styles.row, { backgroundColor: colors.categories[category].tint }]}>
@@ -75,7 +64,7 @@ function PaybackRow({ campaign }) {
         label={t('paybacks.received')}
         aria-label={`${t('paybacks.received')}: ${title}`}
         variant="raised"
-        onPress={markReceived}
+        onPress={onReceived}
       />
     </View>
   );

@@ -1,5 +1,5 @@
 /** Stats: one month's savings by category, the paybacks still owed, and twelve months' totals. */
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MonthSelector } from '@/components/MonthSelector';
@@ -23,22 +23,32 @@ export function StatsScreen() {
   const currentMonth = getMonthOfDay(useToday());
   // Totals of a partial download would be wrong, so none is shown until it has finished.
   const isDownloaded = useSessionQuery('downloadStatus') === 'ready';
-  const [selectedMonth, setSelectedMonth] = useState(null);
-  const month = selectedMonth ?? currentMonth;
+  const scrollRef = useRef(null);
+  const [selection, setSelection] = useState(null);
+  const month = selection?.month ?? currentMonth;
   const savings = getMonthSavings(campaigns, month);
   const emptyState = <NoCampaignsState title={t('stats.empty')} message={t('stats.emptyHint')} />;
+
+  /** Another month has another number of rows above the chart, which would move it. */
+  function keepChartInView() {
+    if (selection?.isFromChart) scrollRef.current.scrollToEnd({ animated: false });
+  }
 
   return (
     <Screen>
       <View style={styles.header}>
         <MonthSelector
           month={month}
-          onChange={setSelectedMonth}
-          onReset={month === currentMonth ? undefined : () => setSelectedMonth(null)}
+          onChange={(nextMonth) => setSelection({ month: nextMonth })}
+          onReset={month === currentMonth ? undefined : () => setSelection(null)}
         />
       </View>
       {isDownloaded ? (
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollRef}
+          onContentSizeChange={keepChartInView}
+          contentContainerStyle={styles.content}
+        >
           <SavingsSummary month={month} savings={savings} />
           {savings.campaignCount === 0 ? (
             emptyState
@@ -49,7 +59,10 @@ export function StatsScreen() {
             </View>
           )}
           <PaybackLink />
-          <MonthlyChart selectedMonth={month} onSelectMonth={setSelectedMonth} />
+          <MonthlyChart
+            selectedMonth={month}
+            onSelectMonth={(nextMonth) => setSelection({ month: nextMonth, isFromChart: true })}
+          />
         </ScrollView>
       ) : (
         <View style={styles.content}>{emptyState}</View>

@@ -23,6 +23,7 @@ export async function createSceneDriver(page, language) {
 
   return {
     pressLabel: (label) => findPressable(label).click(),
+    waitForTimeout: (milliseconds) => page.waitForTimeout(milliseconds),
     pressTestId: (testId) => page.getByTestId(testId).click(),
     fillField: (label, text) => findByRole('textbox', label).fill(text),
 

@@ -145,6 +145,7 @@ export const SCENES = {
       STATS,
       PAYBACKS,
       pressLabel(/^(받았어요|Received): (비타민|Vitamin)/),
+      ['waitForTimeout', 500],
       pressLabel(/^(받았어요|Received): (원목|Oak)/),
     ],
     settings: [runAtLaunch('addExactAlarmSetting'), SETTINGS, pressLabel('reminder.daily')],

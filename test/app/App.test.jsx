@@ -102,6 +102,20 @@ test('opens Home when a notification is tapped', async () => {
   expect(screen.getByTestId('day-2027-03-10')).toBeVisible();
 });
 
+test('returns the calendar to today when a notification is tapped', async () => {
+  const { notifications } = await launchApp({ campaigns: DUE_TODAY });
+  await pressLabel('Next month');
+  await simulateEvent(notifications.tapNotification);
+  expect(getCardTitles()).toEqual(['Pasta']);
+});
+
+test('asks before a notification tap discards an open form', async () => {
+  const { notifications } = await launchApp();
+  await fillNewCampaign();
+  await simulateEvent(notifications.tapNotification);
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test("closes a sheet with Android's back button", async () => {
   const { device } = await launchApp({ campaigns: [{}] });
   await openDetail();

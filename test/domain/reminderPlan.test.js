@@ -5,11 +5,9 @@ import { buildCampaign, parseInstant } from '@/test/support/buildCampaign';
 /** Each reminder as `[day, dueCount, urgentCount]`. */
 function planDays(deadlines, now = '2027-03-10T08:00') {
   const campaigns = deadlines.map((deadline) => buildCampaign({ deadline }));
-  return planReminders(campaigns, '09:00', parseInstant(now)).map((reminder) => [
-    getLocalDay(reminder.time),
-    reminder.dueCount,
-    reminder.urgentCount,
-  ]);
+  return planReminders(campaigns, { reminderTime: '09:00', now: parseInstant(now) }).map(
+    (reminder) => [getLocalDay(reminder.time), reminder.dueCount, reminder.urgentCount],
+  );
 }
 
 test("gives each day that day's own counts", () => {
@@ -39,7 +37,9 @@ test('ignores an overdue campaign', () => {
 
 test('ignores a completed campaign', () => {
   const campaign = buildCampaign({ deadline: '2027-03-11', postedAt: 1 });
-  expect(planReminders([campaign], '09:00', parseInstant('2027-03-10T08:00'))).toEqual([]);
+  expect(
+    planReminders([campaign], { reminderTime: '09:00', now: parseInstant('2027-03-10T08:00') }),
+  ).toEqual([]);
 });
 
 test('stops at 60 reminders, the last of which still counts the deadlines after it', () => {

@@ -1,4 +1,5 @@
 /** A recording ReminderScheduler, and the notification adapter that shares its permission. */
+import { isSameDay } from 'date-fns/isSameDay';
 import { createEmitter } from './createEmitter';
 
 export function createFakeNotifications() {
@@ -25,6 +26,8 @@ export function createFakeNotifications() {
     createChannel: async () => {},
     dismissDelivered: async () => {},
     isPermissionGranted: async () => permission === 'granted',
+    isReminderPending: async (now) =>
+      reminderScheduler.scheduled.some(({ time }) => isSameDay(time, now)),
     subscribeToTaps: taps.addListener,
     openExactAlarmSettings: null,
 

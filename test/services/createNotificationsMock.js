@@ -8,6 +8,7 @@ export function createNotificationsMock() {
     addNotificationResponseReceivedListener: jest.fn(),
     cancelAllScheduledNotificationsAsync: jest.fn(),
     dismissAllNotificationsAsync: jest.fn(),
+    getAllScheduledNotificationsAsync: jest.fn(),
     getPermissionsAsync: jest.fn(),
     requestPermissionsAsync: jest.fn(),
     scheduleNotificationAsync: jest.fn(),

@@ -81,3 +81,14 @@ test.each([
 ])('openExactAlarmSettings is null on $OS version $Version', (platformFields) => {
   expect(loadNotifications(platformFields).openExactAlarmSettings).toBeNull();
 });
+
+test.each([
+  ['2027-03-10T09:05', true],
+  ['2027-03-11T09:05', false],
+])('isReminderPending at %s is %s when only March 10 is scheduled', async (time, expected) => {
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+    { identifier: 'reminder-2027-03-10' },
+  ]);
+
+  expect(await notifications.isReminderPending(new Date(time))).toBe(expected);
+});

@@ -91,3 +91,23 @@ test('leaves nothing scheduled when a sign-out overlaps a reschedule', async () 
   await app.auth.signOut();
   expect(await getScheduled(app)).toEqual([]);
 });
+
+describe("on return to the foreground after today's time", () => {
+  function enterForegroundLate({ device }) {
+    jest.setSystemTime(new Date('2027-03-10T09:20'));
+    device.enterForeground();
+  }
+
+  test('a reminder that the system has not delivered yet is delivered at once', async () => {
+    const app = await startSession(ENABLED);
+    enterForegroundLate(app);
+    expect(await getScheduled(app)).toMatchObject([{ time: new Date('2027-03-10T09:20:05') }]);
+  });
+
+  test('a delivered reminder is not repeated', async () => {
+    const app = await startSession(ENABLED);
+    app.reminderScheduler.scheduled = [];
+    enterForegroundLate(app);
+    expect(await getScheduled(app)).toEqual([]);
+  });
+});

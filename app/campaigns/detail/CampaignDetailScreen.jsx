@@ -15,7 +15,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { useCampaign } from '@/hooks/useCampaigns';
 import { BookingBar } from './BookingBar';
 import { DetailHeading } from './DetailHeading';
-import { KeyFacts } from './KeyFacts';
+import { CampaignSummary } from './CampaignSummary';
 import { LinkList } from './LinkList';
 import { ProgressChecklist } from './ProgressChecklist';
 import { StoreCard } from './StoreCard';
@@ -50,7 +50,7 @@ export function CampaignDetailScreen({ route, navigation }) {
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <DetailHeading campaign={campaign} />
         <SheetSurface style={[styles.sheet, { paddingBottom }]}>
-          <KeyFacts campaign={campaign} />
+          <CampaignSummary campaign={campaign} />
           <ProgressChecklist campaign={campaign} />
           {isVisit && <StoreCard campaign={campaign} />}
           {campaign.notes !== '' && (

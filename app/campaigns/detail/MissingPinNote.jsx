@@ -8,10 +8,14 @@ import { useLocateCampaign, useLookupStatus } from '@/hooks/useLocateCampaign';
 
 function getCaptionKey(lookupStatus, isOnline) {
   if (!isOnline) return 'location.searchOffline';
-  return lookupStatus === 'error' ? 'location.failed' : 'location.checkAddress';
+  if (lookupStatus === 'error') return 'location.failed';
+  return lookupStatus === 'success' ? 'location.checkAddress' : 'location.searchAgain';
 }
 
-/** Says why an address has no pin, and offers to look it up again. */
+/**
+ * Says why an address has no pin, and offers to look it up again. The lookup waits for a tap,
+ * because an automatic write would win over another device's offline edit.
+ */
 export function MissingPinNote({ campaign }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -37,7 +37,7 @@ export function StoreCard({ campaign }) {
             <AppText variant="caption">{campaign.address ?? t('location.noAddress')}</AppText>
             {phones !== '' && <AppText variant="caption">{phones}</AppText>}
             {campaign.isLocationApproximate && (
-              <FieldMessage tone="warning" message={t('location.approximate')} />
+              <FieldMessage severity="warning" message={t('location.approximate')} />
             )}
           </View>
           <Icon name="chevron-forward" size={18} color={colors.textMuted} />

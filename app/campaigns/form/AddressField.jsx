@@ -13,13 +13,13 @@ function getFeedback({ address, addressSearch, isOnline }) {
   const isSearched = addressSearch.variables === address;
   if (isSearched && addressSearch.isSuccess) {
     const { location } = addressSearch.data;
-    if (!location) return { tone: 'warning', messageKey: 'location.notFoundHint' };
-    if (location.isApproximate) return { tone: 'success', messageKey: 'location.approximate' };
-    return { tone: 'success', messageKey: 'location.found' };
+    if (!location) return { severity: 'warning', messageKey: 'location.notFoundHint' };
+    if (location.isApproximate) return { severity: 'success', messageKey: 'location.approximate' };
+    return { severity: 'success', messageKey: 'location.found' };
   }
-  if (!isOnline) return { tone: 'info', messageKey: 'location.searchOffline' };
+  if (!isOnline) return { severity: 'info', messageKey: 'location.searchOffline' };
   if (isSearched && addressSearch.isError)
-    return { tone: 'warning', messageKey: 'location.failed' };
+    return { severity: 'warning', messageKey: 'location.failed' };
   return null;
 }
 
@@ -50,7 +50,7 @@ export function AddressField({ addressSearch }) {
           />
         }
       />
-      {feedback && <FieldMessage tone={feedback.tone} message={t(feedback.messageKey)} />}
+      {feedback && <FieldMessage severity={feedback.severity} message={t(feedback.messageKey)} />}
     </View>
   );
 }

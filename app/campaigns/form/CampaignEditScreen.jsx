@@ -20,8 +20,8 @@ import { PasteProvider } from './PasteContext';
 import { StoreFields } from './StoreFields';
 import { useCampaignForm } from './useCampaignForm';
 
-/** Keeps the focused field and its message above the Save bar, which rides on the keyboard. */
-const KEYBOARD_CLEARANCE = 148;
+/** Keeps the focused field and its message above the keyboard and the Save bar. */
+const KEYBOARD_OFFSET = 148;
 
 export function CampaignEditScreen({ route, navigation }) {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function CampaignEditScreen({ route, navigation }) {
         </View>
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={KEYBOARD_CLEARANCE}
+          bottomOffset={KEYBOARD_OFFSET}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.fields}
         >

@@ -30,9 +30,9 @@ export function DateFields({ campaignId }) {
         {campaignType === 'visit' && <VisitField />}
       </FieldRow>
       {deadline !== '' && deadline < today && (
-        <FieldMessage tone="warning" message={t('form.pastDeadline')} />
+        <FieldMessage severity="warning" message={t('form.pastDeadline')} />
       )}
-      {conflictMessage && <FieldMessage tone="warning" message={conflictMessage} />}
+      {conflictMessage && <FieldMessage severity="warning" message={conflictMessage} />}
     </View>
   );
 }

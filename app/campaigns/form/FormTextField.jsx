@@ -56,7 +56,7 @@ export function AmountField(fieldProps) {
   return (
     <NormalizingField
       inputMode="numeric"
-      selectTextOnFocus
+      placeholder="0"
       prefix={<AppText variant="input">₩</AppText>}
       {...fieldProps}
     />

@@ -14,10 +14,10 @@ import { useHasBeenTrue } from './useHasBeenTrue';
 export function NotesAndExtraFields() {
   const { t } = useTranslation();
   const [isRequested, setIsRequested] = useState(false);
-  const [notes, spentAmount, ...urls] = useWatch({
+  const [notes, ...extraValues] = useWatch({
     name: ['notes', 'spentAmount', 'campaignUrl', 'bookingUrl', 'postUrl'],
   });
-  const isExpanded = useHasBeenTrue(isRequested || spentAmount !== '0' || urls.some(Boolean));
+  const isExpanded = useHasBeenTrue(isRequested || extraValues.some(Boolean));
 
   return (
     <>
@@ -58,7 +58,7 @@ function ExtraFields() {
         <UrlField name="postUrl" nextField="spentAmount" />
         <View>
           <AmountField name="spentAmount" enterKeyHint="done" />
-          <FieldMessage tone="info" message={t('form.spentHint')} />
+          <FieldMessage severity="info" message={t('form.spentHint')} />
         </View>
       </View>
     </View>

@@ -11,6 +11,7 @@ import { RADII } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useToday } from '@/context/TodayContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { readNoticeFromClipboard } from '@/workflows/readNoticeFromClipboard';
 import { usePaste } from './PasteContext';
 
@@ -28,19 +29,18 @@ export function PasteCard() {
     meta: { errorKey: 'errors.unknown' },
   });
 
+  const resultText = pastedValues && t('paste.filled', { count: Object.keys(pastedValues).length });
+  useAnnouncement(resultText);
+
   if (pastedValues) {
     return (
       <View>
-        <View aria-live="polite" style={cardStyle}>
-          <CardText
-            icon="sparkles"
-            title={t('paste.filled', { count: Object.keys(pastedValues).length })}
-            caption={t('paste.review')}
-          />
+        <View style={cardStyle}>
+          <CardText icon="sparkles" title={resultText} caption={t('paste.review')} />
           <TextButton label={t('actions.undo')} color={colors.brandGreen} onPress={undoPaste} />
         </View>
         {notice?.fields && !notice.fields.deadline && (
-          <FieldMessage tone="warning" message={t('paste.noDeadline')} />
+          <FieldMessage severity="warning" message={t('paste.noDeadline')} />
         )}
       </View>
     );
@@ -52,7 +52,9 @@ export function PasteCard() {
         <CardText icon="clipboard-outline" title={t('paste.title')} caption={t('paste.caption')} />
         <Icon name="chevron-forward" size={18} color={colors.brandGreen} />
       </Touchable>
-      {notice?.problem && <FieldMessage tone="warning" message={t(`paste.${notice.problem}`)} />}
+      {notice?.errorKey && (
+        <FieldMessage severity="warning" message={t(`paste.${notice.errorKey}`)} />
+      )}
     </View>
   );
 }

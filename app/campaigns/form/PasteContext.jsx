@@ -1,7 +1,7 @@
 /** Fills the form from a parsed notice, and remembers what it filled, for the marks and for Undo. */
 import { createContext, use, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { convertToFormValue } from '@/domain/campaignForm';
+import { convertToFormValue, STORE_FIELDS } from '@/domain/campaignForm';
 
 const PasteContext = createContext(null);
 
@@ -10,12 +10,17 @@ export function PasteProvider({ children }) {
   /** The form value that the last paste wrote to each field, or null before a paste. */
   const [pastedValues, setPastedValues] = useState(null);
 
-  /** Only fields that still hold their initial value are filled. */
+  const isEdited = (name) => getValues(name) !== formState.defaultValues[name];
+
+  /** A paste neither replaces an edited field nor hides one by changing the campaign type. */
+  function canFill(name) {
+    return !isEdited(name) && !(name === 'campaignType' && STORE_FIELDS.some(isEdited));
+  }
+
   function fillForm(noticeFields) {
     const values = {};
-    for (const [name, storedValue] of Object.entries(noticeFields)) {
-      if (getValues(name) !== formState.defaultValues[name]) continue;
-      values[name] = convertToFormValue(name, storedValue);
+    for (const name of Object.keys(noticeFields).filter(canFill)) {
+      values[name] = convertToFormValue(name, noticeFields[name]);
       setValue(name, values[name], { shouldDirty: true, shouldValidate: true });
     }
     setPastedValues(values);

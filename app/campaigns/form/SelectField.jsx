@@ -7,7 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { useTheme } from '@/context/ThemeContext';
 import { usePastedMark } from './usePastedMark';
 
-/** A field that opens a picker. `children` follow its text inside the box. */
+/** A field that opens a picker. Without `onPress`, `children` must hold the accessible control. */
 export function SelectField({
   name,
   icon,
@@ -27,6 +27,7 @@ export function SelectField({
   return (
     <Field label={label} {...usePastedMark(name)} {...fieldProps}>
       <Touchable
+        aria-hidden={!onPress}
         aria-label={label}
         aria-valuetext={text || placeholder}
         onPress={onPress}

@@ -30,7 +30,9 @@ export function StoreFields({ addressSearch }) {
       <SectionHeader title={t('form.storeSection', { context: campaignType })}>
         <CampaignTypeSwitch />
       </SectionHeader>
-      {campaignType === 'delivery' && <FieldMessage tone="info" message={t('form.deliveryHint')} />}
+      {campaignType === 'delivery' && (
+        <FieldMessage severity="info" message={t('form.deliveryHint')} />
+      )}
       {campaignType === 'visit' && (
         <View style={styles.fields}>
           <FieldRow>

@@ -1,9 +1,11 @@
 /** The campaign form's state and its Save. */
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useDiscardPrompt } from '@/app/campaigns/useDiscardPrompt';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useServices } from '@/context/ServicesContext';
 import { useShowSheet } from '@/context/SheetContext';
@@ -12,7 +14,6 @@ import { getFormSchema, getFormValues } from '@/domain/campaignForm';
 import { useCampaign } from '@/hooks/useCampaigns';
 import { useSaveCampaign } from '@/hooks/useSaveCampaign';
 import { CampaignDeletedError } from '@/sync/CampaignDeletedError';
-import { useCloseForm } from './useCloseForm';
 import { useNewCampaignFeedback } from './useNewCampaignFeedback';
 
 function validateForm(values, context, options) {
@@ -25,7 +26,9 @@ export function useCampaignForm(existingId, initialDeadline) {
   const showSheet = useShowSheet();
   const saveCampaign = useSaveCampaign();
   const showNewCampaignFeedback = useNewCampaignFeedback();
+  const navigation = useNavigation();
   const scrollRef = useRef(null);
+  const [isSaved, setIsSaved] = useState(false);
 
   // Both are fixed when the form opens: a sync event cannot change the fields, and a second tap
   // on Save writes the same record again.
@@ -36,10 +39,15 @@ export function useCampaignForm(existingId, initialDeadline) {
     defaultValues: getFormValues(originalCampaign ?? { deadline: initialDeadline }),
     resolver: validateForm,
   });
-  const closeSavedForm = useCloseForm(form.formState.isDirty);
   const addressSearch = useMutation({
     mutationFn: async (address) => ({ address, location: await functions.geocodeAddress(address) }),
   });
+
+  // The prompt blocks `goBack` until it has rendered with `isSaved`, hence the effect.
+  useDiscardPrompt(form.formState.isDirty && !isSaved);
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   async function saveFields(fields, isNew) {
     try {
@@ -48,7 +56,7 @@ export function useCampaignForm(existingId, initialDeadline) {
         isNew,
         form: { fields, originalCampaign, addressSearch: addressSearch.data },
       });
-      closeSavedForm();
+      setIsSaved(true);
       if (isNew) showNewCampaignFeedback(campaign);
     } catch (error) {
       if (error instanceof CampaignDeletedError) await offerSaveAsNew(fields);
@@ -67,13 +75,13 @@ export function useCampaignForm(existingId, initialDeadline) {
   }
 
   /** react-hook-form focuses an invalid text input, but the deadline is not one. */
-  function revealDeadlineError(errors) {
+  function scrollToDeadlineError(errors) {
     if (errors.deadline) scrollRef.current.scrollTo({ y: 0 });
   }
 
   function submitForm() {
     const saveValidFields = (fields) => saveFields(fields, !originalCampaign);
-    return form.handleSubmit(saveValidFields, revealDeadlineError)();
+    return form.handleSubmit(saveValidFields, scrollToDeadlineError)();
   }
 
   return { form, campaignId: existingId ?? newId, addressSearch, scrollRef, submitForm };

@@ -11,17 +11,21 @@ import { claimReminderOffer } from '@/workflows/deviceState';
 /** Returns the function that confirms a new campaign or, the first time, offers the reminder. */
 export function useNewCampaignFeedback() {
   const { t } = useTranslation();
-  const { storage, linking } = useServices();
+  const { storage, linking, notifications } = useServices();
   const { formatWeekday } = useFormatters();
   const { reminderEnabled, reminderTime } = useSettings();
   const showSheet = useShowSheet();
-  const { setReminderEnabled } = useReminders({
-    onPermissionDenied: () =>
-      showErrorToast(t('reminder.denied'), {
-        label: t('reminder.openSettings'),
-        onPress: linking.openSettings,
-      }),
-  });
+  const { setReminderEnabled } = useReminders({ onPermissionResult: showRequiredSetting });
+
+  function showRequiredSetting(isPermissionGranted) {
+    const label = t('reminder.openSettings');
+    if (!isPermissionGranted) {
+      showErrorToast(t('reminder.denied'), { label, onPress: linking.openSettings });
+    } else if (notifications.openExactAlarmSettings) {
+      const onPress = notifications.openExactAlarmSettings;
+      showSuccessToast(t('reminder.exactAlarmHint'), { label, onPress });
+    }
+  }
 
   async function offerReminder() {
     const isAccepted = await showSheet(ConfirmSheet, {

@@ -17,7 +17,7 @@ import { SwipeableRow } from './SwipeableRow';
 
 const renderRow = ({ item }) => <SwipeableRow campaign={item} />;
 
-/** A link from another screen, such as Home's overdue chip, starts the list afresh. */
+/** A link from another screen, such as Home's overdue chip, resets the search and the filter. */
 export function ListScreen({ route }) {
   const { filter = 'active', requestedAt } = route.params ?? {};
   return (

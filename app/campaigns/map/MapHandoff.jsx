@@ -29,7 +29,7 @@ export function MapHandoff({ campaign }) {
         <View style={styles.address}>
           <AppText>{campaign.address ?? t('location.noAddress')}</AppText>
           {campaign.isLocationApproximate && (
-            <FieldMessage tone="warning" message={t('location.approximate')} />
+            <FieldMessage severity="warning" message={t('location.approximate')} />
           )}
         </View>
         {campaign.address !== null && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CampaignMap, useIsMapAvailable } from '@/app/campaigns/CampaignMap';
 import { DeletedCampaignScreen } from '@/app/campaigns/DeletedCampaignScreen';
+import { useDiscardPrompt } from '@/app/campaigns/useDiscardPrompt';
 import { AppText } from '@/components/AppText';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
@@ -23,6 +24,7 @@ export function StoreMapScreen({ route }) {
   const updateCampaign = useUpdateCampaign();
   const isMapAvailable = useIsMapAvailable();
   const [draftPin, setDraftPin] = useState(null);
+  useDiscardPrompt(campaign !== undefined && draftPin !== null);
   if (!campaign) return <DeletedCampaignScreen />;
 
   const pin = draftPin ?? getPin(campaign);

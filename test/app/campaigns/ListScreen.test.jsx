@@ -69,3 +69,10 @@ test('marks a campaign whose change has not synced', async () => {
   await pressLabel('Back');
   expect(await screen.findByLabelText(/^Pasta.*Waiting to sync$/)).toBeVisible();
 });
+
+test('ignores the late layout event of a row that a search removed', async () => {
+  await openList();
+  const { onLayout } = screen.getAllByTestId('list-cell')[1].props;
+  await typeText('Search', 'macaron');
+  expect(() => onLayout({ nativeEvent: { layout: { width: 350, height: 76 } } })).not.toThrow();
+});

@@ -46,6 +46,13 @@ test('keeps what the user had typed', async () => {
   expect(screen.getByLabelText('Benefit *')).toHaveDisplayValue('35,000');
 });
 
+test('does not hide a typed store name by switching to a delivery', async () => {
+  await openForm(cases.find(({ expected }) => expected.campaignType === 'delivery').text);
+  await typeText('Store name', 'Bakehouse');
+  await pasteClipboard();
+  expect(screen.getByLabelText('Store name')).toHaveDisplayValue('Bakehouse');
+});
+
 test("replaces the deadline that came from the calendar's selected day", async () => {
   const { clipboard } = await launchApp();
   clipboard.text = NOTICE;

@@ -32,6 +32,13 @@ test('puts the pin back when the correction is cancelled', async () => {
   expect(screen.getByTestId('store-map').props.pin).toEqual({ lat: 37.55, lng: 126.91 });
 });
 
+test('asks before Back discards a moved pin', async () => {
+  await openMap();
+  await tapMap();
+  await pressLabel('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test("opens the provider's app when it is installed", async () => {
   const { linking } = await openMap();
   linking.schemes.push('kakaomap');

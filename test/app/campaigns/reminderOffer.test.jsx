@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, launchApp } from '@/test/support/launchApp';
-import { fillNewCampaign, pressLabel, saveForm } from '@/test/support/userActions';
+import { fillNewCampaign, pressButton, pressLabel, saveForm } from '@/test/support/userActions';
 
 async function saveFirstCampaign(options) {
   const app = await launchApp(options);
@@ -35,4 +35,12 @@ test('a declined offer is not repeated, also after a restart', async () => {
 test('a toast replaces the offer when the reminder is already on', async () => {
   await saveFirstCampaign({ settings: { reminderEnabled: true } });
   expect(screen.getByText('Added. Post by Sat, Mar 20.')).toBeOnTheScreen();
+});
+
+test("accepting the offer points to Android's exact alarm setting", async () => {
+  const { notifications } = await saveFirstCampaign();
+  notifications.openExactAlarmSettings = jest.fn();
+  await pressLabel('Turn on reminder');
+  await pressButton('Open settings');
+  expect(notifications.openExactAlarmSettings).toHaveBeenCalledTimes(1);
 });

@@ -95,6 +95,13 @@ describe('Payback to collect', () => {
     expect(getTotal()).toHaveTextContent('₩30,000');
   });
 
+  test('ignores the second tap of a double tap', async () => {
+    await pressLabel('Received: Sushi');
+    await pressLabel('Received: Serum');
+    await advanceTime();
+    expect(getTotal()).toHaveTextContent('₩30,000');
+  });
+
   test('puts it back on Undo', async () => {
     await pressLabel('Received: Sushi');
     await advanceTime();

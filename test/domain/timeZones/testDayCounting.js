@@ -13,6 +13,7 @@ import { buildCampaign } from '@/test/support/buildCampaign';
 const CLOCK_CHANGE_DAYS = ['2027-03-14', '2027-11-07', '2027-04-04', '2027-09-26'];
 
 /** `startOfMarch` is the UTC time at which 2027-03-01 begins in the zone under test. */
+// eslint-disable-next-line jest/no-export -- each zone's test file runs this suite
 export function testDayCounting(startOfMarch) {
   const midnight = Date.parse(startOfMarch);
 
@@ -50,7 +51,7 @@ export function testDayCounting(startOfMarch) {
     });
 
     test('each reminder keeps its hour', () => {
-      const reminders = planReminders([campaign], '09:00', midnight);
+      const reminders = planReminders([campaign], { reminderTime: '09:00', now: midnight });
       expect(reminders.map(({ time }) => time.getHours())).toEqual([9, 9, 9, 9]);
     });
   });

@@ -1,20 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useShowSheet } from '@/context/SheetContext';
 
-/**
- * Asks before Cancel, Android's back or the iOS swipe discards changes. Returns the function that
- * closes the form after a save, without asking.
- */
-export function useCloseForm(hasChanges) {
+/** Asks before a button, Android's back or the iOS swipe closes a screen with unsaved changes. */
+export function useDiscardPrompt(hasUnsavedChanges) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showSheet = useShowSheet();
-  const [isSaved, setIsSaved] = useState(false);
 
-  usePreventRemove(hasChanges && !isSaved, async ({ data }) => {
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const isConfirmed = await showSheet(ConfirmSheet, {
       icon: 'create-outline',
       title: t('discard.title'),
@@ -25,11 +20,4 @@ export function useCloseForm(hasChanges) {
     });
     if (isConfirmed) navigation.dispatch(data.action);
   });
-
-  // In an effect, because usePreventRemove blocks `goBack` until it has rendered with `isSaved`.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
-
-  return () => setIsSaved(true);
 }

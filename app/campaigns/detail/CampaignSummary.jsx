@@ -6,7 +6,7 @@ import { FieldMessage } from '@/components/FieldMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 
 /** The amounts and the visit time, with a warning if an upcoming visit is close to another. */
-export function KeyFacts({ campaign }) {
+export function CampaignSummary({ campaign }) {
   const { t } = useTranslation();
   const { formatWon, formatDayTime } = useFormatters();
   const conflictMessage = useVisitConflictMessage(campaign);
@@ -14,27 +14,29 @@ export function KeyFacts({ campaign }) {
 
   return (
     <View>
-      <View style={styles.facts}>
-        <Fact label={t('detail.benefit')} value={formatWon(benefitValue)} />
-        <Fact label={t('field.paybackAmount')} value={formatWon(paybackAmount)} />
-        {spentAmount > 0 && <Fact label={t('field.spentAmount')} value={formatWon(spentAmount)} />}
+      <View style={styles.fields}>
+        <SummaryField label={t('detail.benefit')} value={formatWon(benefitValue)} />
+        <SummaryField label={t('field.paybackAmount')} value={formatWon(paybackAmount)} />
+        {spentAmount > 0 && (
+          <SummaryField label={t('field.spentAmount')} value={formatWon(spentAmount)} />
+        )}
         {campaignType === 'visit' && (
-          <Fact
+          <SummaryField
             label={t('field.visitAt')}
             value={visitAt === null ? t('form.notBooked') : formatDayTime(visitAt)}
           />
         )}
       </View>
       {conflictMessage && visitedAt === null && (
-        <FieldMessage tone="warning" message={conflictMessage} />
+        <FieldMessage severity="warning" message={conflictMessage} />
       )}
     </View>
   );
 }
 
-function Fact({ label, value }) {
+function SummaryField({ label, value }) {
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={styles.field}>
       <AppText variant="caption">{label}</AppText>
       <AppText variant="cardTitle">{value}</AppText>
     </View>
@@ -42,6 +44,6 @@ function Fact({ label, value }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  fact: { flexGrow: 1, alignItems: 'center' },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  field: { flexGrow: 1, alignItems: 'center' },
 });
