@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetHost } from '@/components/SheetHost';
 import { ToastHost } from '@/components/ToastHost';
 import { FONT_FILES } from '@/constants/fontFiles';
+import { CampaignsProvider } from '@/context/CampaignsContext';
 import { NetworkProvider } from '@/context/NetworkContext';
 import { QueryProvider } from '@/context/QueryContext';
 import { ServicesContext, useServices } from '@/context/ServicesContext';
@@ -53,9 +54,11 @@ function AppContent() {
         <TodayProvider>
           <SessionProvider>
             <QueryProvider>
-              <SheetHost>
-                <RootNavigator />
-              </SheetHost>
+              <CampaignsProvider>
+                <SheetHost>
+                  <RootNavigator />
+                </SheetHost>
+              </CampaignsProvider>
             </QueryProvider>
           </SessionProvider>
         </TodayProvider>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -9,6 +10,7 @@ import { Logo } from './Logo';
 /** Explains an empty or failed view. It shows the logo unless `icon` is given. */
 export function EmptyState({ icon, title, message, action }) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.container}>
       {icon ? (
@@ -16,7 +18,7 @@ export function EmptyState({ icon, title, message, action }) {
           <Icon name={icon} size={36} />
         </View>
       ) : (
-        <Logo width={152} />
+        <Logo width={isNarrow ? 112 : 152} />
       )}
       <AppText variant="cardTitle" style={styles.title}>
         {title}

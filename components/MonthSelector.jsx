@@ -12,7 +12,7 @@ import { IconButton } from './IconButton';
 export function MonthSelector({ month, onChange, onReset }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatMonth } = useFormatters();
+  const { formatMonth, formatShortMonth } = useFormatters();
   const isNarrow = useIsNarrow();
 
   return (
@@ -24,7 +24,7 @@ export function MonthSelector({ month, onChange, onReset }) {
         adjustsFontSizeToFit
         style={styles.title}
       >
-        {formatMonth(month)}
+        {isNarrow || onReset ? formatShortMonth(month) : formatMonth(month)}
       </AppText>
       {onReset && (
         <Chip

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/context/NetworkContext';
-import { useSessionQuery } from '@/context/QueryContext';
 import { useSession } from '@/context/SessionContext';
+import { useDownloadStatus } from '@/hooks/useCampaigns';
 import { CardSkeletons } from './CardSkeletons';
 import { EmptyState } from './EmptyState';
 
@@ -14,7 +14,7 @@ export function NoCampaignsState({ title, message, deadline }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { syncEngine } = useSession();
-  const downloadStatus = useSessionQuery('downloadStatus');
+  const downloadStatus = useDownloadStatus();
   const isOnline = useIsOnline();
 
   if (downloadStatus === 'ready') {

@@ -45,7 +45,10 @@ function ToastCard({ icon, toast }) {
   return (
     <View
       aria-hidden={!toast.isVisible}
-      style={[styles.toast, { backgroundColor: colors.inverse }]}
+      style={[
+        styles.toast,
+        { backgroundColor: colors.inverse, boxShadow: `0 4px 16px ${colors.shadow}` },
+      ]}
     >
       <Icon name={icon} color={colors.brandYellow} />
       <AppText color={colors.onInverse} style={styles.message}>

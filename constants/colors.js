@@ -62,7 +62,7 @@ const DARK = {
   backdrop: '#000000',
   text: '#EDF3EE',
   textMuted: '#A0AEA5',
-  inverse: '#334038',
+  inverse: '#3F4E45',
   onInverse: '#FFFFFF',
   primary: '#62D394',
   onPrimary: '#0B2415',

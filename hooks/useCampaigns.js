@@ -1,9 +1,15 @@
 /** Reads campaigns from the local store. */
-import { useCallback } from 'react';
+import { use, useCallback } from 'react';
+import { CampaignsContext } from '@/context/CampaignsContext';
 import { useSessionQuery } from '@/context/QueryContext';
 
 export function useCampaigns() {
-  return useSessionQuery('campaigns');
+  return use(CampaignsContext).campaigns;
+}
+
+/** The state of this device's first download: 'loading', 'failed' or 'ready'. */
+export function useDownloadStatus() {
+  return use(CampaignsContext).downloadStatus;
 }
 
 /** Undefined once the campaign has been deleted. */

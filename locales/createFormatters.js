@@ -10,6 +10,7 @@ const FORMATS = {
     locale: enUS,
     addCurrency: (digits) => `₩${digits}`,
     month: 'MMMM yyyy',
+    shortMonth: 'MMM yyyy',
     monthName: 'MMMM',
     chartMonth: 'MMMMM',
     day: { currentYear: 'MMM d', otherYear: 'MMM d, yyyy' },
@@ -20,6 +21,7 @@ const FORMATS = {
     locale: ko,
     addCurrency: (digits) => `${digits}원`,
     month: 'yyyy년 M월',
+    shortMonth: 'yyyy년 M월',
     monthName: 'M월',
     chartMonth: 'M',
     day: { currentYear: 'M월 d일', otherYear: 'yy년 M월 d일' },
@@ -49,6 +51,7 @@ export function createFormatters(language, today) {
     formatWon: (amount) =>
       (amount < 0 ? '−' : '') + formats.addCurrency(groupThousands(Math.abs(amount))),
     formatMonth: (value) => formatDate(value, formats.month),
+    formatShortMonth: (value) => formatDate(value, formats.shortMonth),
     formatMonthName: (value) => formatDate(value, formats.monthName),
     formatChartMonth: (value) => formatDate(value, formats.chartMonth),
     formatTime: (value) => formatDate(value, 'HH:mm'),

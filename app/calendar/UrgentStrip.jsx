@@ -60,7 +60,7 @@ function OverdueChip({ count }) {
   );
 }
 
-function UrgentCard({ campaign }) {
+const UrgentCard = memo(function UrgentCard({ campaign }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -90,7 +90,7 @@ function UrgentCard({ campaign }) {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -SCREEN_MARGIN },

@@ -6,13 +6,12 @@ import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { PanelRow } from '@/components/PanelRow';
 import { SectionHeader } from '@/components/SectionHeader';
-import { useSessionQuery } from '@/context/QueryContext';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { showErrorToast } from '@/context/toasts';
 import { useToday } from '@/context/TodayContext';
 import { buildCampaignCsv } from '@/domain/campaignCsv';
-import { useCampaigns } from '@/hooks/useCampaigns';
+import { useCampaigns, useDownloadStatus } from '@/hooks/useCampaigns';
 
 /** The CSV export and the link to the privacy policy. */
 export function DataSection() {
@@ -22,7 +21,7 @@ export function DataSection() {
   const navigation = useNavigation();
   const today = useToday();
   const campaigns = useCampaigns();
-  const downloadStatus = useSessionQuery('downloadStatus');
+  const downloadStatus = useDownloadStatus();
   const csvExport = useMutation({
     mutationFn: () =>
       sharing.shareCsv(`postdue-${today}.csv`, buildCampaignCsv(campaigns, { today, t })),

@@ -7,6 +7,7 @@ import { useIsOnline } from '@/context/NetworkContext';
 import { useSessionQuery } from '@/context/QueryContext';
 import { useSession } from '@/context/SessionContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useDownloadStatus } from '@/hooks/useCampaigns';
 
 function getSyncState({ pendingCount, downloadStatus, isOnline }) {
   if (pendingCount > 0) return { icon: 'cloud-upload-outline', labelKey: 'sync.pending' };
@@ -23,7 +24,7 @@ export function ProfileHeader() {
   const { colors } = useTheme();
   const name = useSession().user.email ?? t('account.title');
   const pendingCount = useSessionQuery('pendingCount');
-  const downloadStatus = useSessionQuery('downloadStatus');
+  const downloadStatus = useDownloadStatus();
   const isOnline = useIsOnline();
   const { icon, labelKey } = getSyncState({ pendingCount, downloadStatus, isOnline });
 

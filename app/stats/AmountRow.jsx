@@ -4,13 +4,11 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 
-/** A link with a tile, a title and an amount. A narrow screen leaves the tile out. */
+/** A link with a tile, a title and an amount. */
 export function AmountRow({ tile, title, caption, amount, amountCaption, style, onPress }) {
   const { colors } = useTheme();
   const { formatWon } = useFormatters();
-  const isNarrow = useIsNarrow();
 
   return (
     <Touchable
@@ -18,7 +16,7 @@ export function AmountRow({ tile, title, caption, amount, amountCaption, style, 
       onPress={onPress}
       style={[styles.row, style]}
     >
-      {!isNarrow && tile}
+      {tile}
       <View style={styles.text}>
         <AppText variant="cardTitle" numberOfLines={2}>
           {title}

@@ -5,6 +5,7 @@ import { Panel } from '@/components/Panel';
 import { useTheme } from '@/context/ThemeContext';
 import { getOutstandingPaybacks } from '@/domain/savings';
 import { useCampaigns } from '@/hooks/useCampaigns';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { AmountRow } from './AmountRow';
 
 /** The total still owed, across all months. It is hidden when nothing is owed. */
@@ -12,6 +13,7 @@ export function PaybackLink() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { campaigns, total } = getOutstandingPaybacks(useCampaigns());
   if (campaigns.length === 0) return null;
 
@@ -19,11 +21,13 @@ export function PaybackLink() {
     <Panel>
       <AmountRow
         tile={
-          <IconTile
-            icon="wallet-outline"
-            color={colors.primary}
-            backgroundColor={colors.background}
-          />
+          !isNarrow && (
+            <IconTile
+              icon="wallet-outline"
+              color={colors.primary}
+              backgroundColor={colors.background}
+            />
+          )
         }
         title={t('paybacks.title')}
         caption={t('stats.campaignCount', { count: campaigns.length })}

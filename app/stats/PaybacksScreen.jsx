@@ -53,12 +53,12 @@ function PaybackRow({ campaign, onReceived }) {
         <AppText variant="cardTitle" numberOfLines={1}>
           {title}
         </AppText>
-        <AppText variant="caption">
+        <View style={styles.details}>
           <AppText variant="label" color={colors.text}>
             {formatWon(paybackAmount)}
           </AppText>
-          {` · ${t('stats.postedOn', { day: formatDay(postedAt) })}`}
-        </AppText>
+          <AppText variant="caption">{t('stats.postedOn', { day: formatDay(postedAt) })}</AppText>
+        </View>
       </Touchable>
       <Chip
         label={t('paybacks.received')}
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: RADII.card,
   },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   text: { flex: 1, justifyContent: 'center', gap: 4 },
 });

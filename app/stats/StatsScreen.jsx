@@ -6,11 +6,10 @@ import { MonthSelector } from '@/components/MonthSelector';
 import { NoCampaignsState } from '@/components/NoCampaignsState';
 import { Screen } from '@/components/Screen';
 import { SCREEN_MARGIN } from '@/constants/layout';
-import { useSessionQuery } from '@/context/QueryContext';
 import { useToday } from '@/context/TodayContext';
 import { getMonthOfDay } from '@/domain/dates';
 import { getMonthSavings } from '@/domain/savings';
-import { useCampaigns } from '@/hooks/useCampaigns';
+import { useCampaigns, useDownloadStatus } from '@/hooks/useCampaigns';
 import { CategoryTotals } from './CategoryTotals';
 import { DonutChart } from './DonutChart';
 import { MonthlyChart } from './MonthlyChart';
@@ -22,7 +21,7 @@ export function StatsScreen() {
   const campaigns = useCampaigns();
   const currentMonth = getMonthOfDay(useToday());
   // Totals of a partial download would be wrong, so none is shown until it has finished.
-  const isDownloaded = useSessionQuery('downloadStatus') === 'ready';
+  const isDownloaded = useDownloadStatus() === 'ready';
   const scrollRef = useRef(null);
   const [selection, setSelection] = useState(null);
   const month = selection?.month ?? currentMonth;

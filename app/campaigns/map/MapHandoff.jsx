@@ -49,7 +49,7 @@ export function MapHandoff({ campaign }) {
             style={[styles.provider, { backgroundColor: colors.primaryTint }]}
           >
             <Icon name="navigate" color={colors.primary} />
-            <AppText variant="label" color={colors.primary} style={styles.providerName}>
+            <AppText variant="chip" color={colors.primary} style={styles.providerName}>
               {t(`map.provider.${providerId}`)}
             </AppText>
           </Touchable>
