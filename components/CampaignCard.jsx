@@ -51,7 +51,7 @@ export const CampaignCard = memo(function CampaignCard({
       )}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <AppText variant="cardTitle" numberOfLines={1} style={styles.title}>
+          <AppText variant="cardTitle" numberOfLines={isNarrow ? 2 : 1} style={styles.title}>
             {campaign.title}
           </AppText>
           <DeadlineBadge status={status} label={deadlineLabel} />

@@ -17,15 +17,17 @@ export function AmountRow({ tile, title, caption, amount, amountCaption, style, 
       style={[styles.row, style]}
     >
       {tile}
-      <View style={styles.text}>
-        <AppText variant="cardTitle" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="caption">{caption}</AppText>
-      </View>
-      <View style={styles.amount}>
-        <AppText variant="cardTitle">{formatWon(amount)}</AppText>
-        {amountCaption && <AppText variant="caption">{amountCaption}</AppText>}
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText variant="cardTitle" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="cardTitle">{formatWon(amount)}</AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText variant="caption">{caption}</AppText>
+          {amountCaption && <AppText variant="caption">{amountCaption}</AppText>}
+        </View>
       </View>
       <Icon name="chevron-forward" size={16} color={colors.textMuted} />
     </Touchable>
@@ -34,6 +36,6 @@ export function AmountRow({ tile, title, caption, amount, amountCaption, style, 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
-  text: { flex: 1 },
-  amount: { alignItems: 'flex-end', marginRight: -4 },
+  lines: { flex: 1, marginRight: -4 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
 });

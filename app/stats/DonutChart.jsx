@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '@/components/AppText';
 import { useTheme } from '@/context/ThemeContext';
 
-const SIZE = 156;
+const SIZE = 164;
 const THICKNESS = 24;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - THICKNESS) / 2, strokeWidth: THICKNESS };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;

@@ -47,11 +47,11 @@ test('subscribeToForeground reports only the active state', () => {
 
 test('subscribeToBackButton registers the handler for hardwareBackPress', () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  const handler = () => true;
+  const handleBackPress = () => true;
 
-  device.subscribeToBackButton(handler);
+  device.subscribeToBackButton(handleBackPress);
 
-  expect(addEventListener).toHaveBeenCalledWith('hardwareBackPress', handler);
+  expect(addEventListener).toHaveBeenCalledWith('hardwareBackPress', handleBackPress);
 });
 
 test.each([

@@ -40,8 +40,8 @@ test('an edit increases updatedAt when the clock is behind', async () => {
 });
 
 test('concurrent edits each see the result of the previous one', async () => {
-  const increment = ({ benefitValue }) => ({ benefitValue: benefitValue + 1 });
-  await Promise.all([1, 2, 3].map(() => store.updateCampaign('a', increment)));
+  const incrementBenefit = ({ benefitValue }) => ({ benefitValue: benefitValue + 1 });
+  await Promise.all([1, 2, 3].map(() => store.updateCampaign('a', incrementBenefit)));
   expect(store.getCampaign('a').benefitValue).toBe(3);
 });
 

@@ -55,6 +55,6 @@ export function BookingBar({ campaign }) {
 }
 
 const styles = StyleSheet.create({
-  callButton: { width: 52, borderWidth: 1 },
-  textButton: { flex: 1 },
+  callButton: { width: 52, height: 52, alignSelf: 'center', borderWidth: 1 },
+  textButton: { flex: 1, paddingHorizontal: 12 },
 });

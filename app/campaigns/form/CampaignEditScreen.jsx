@@ -34,13 +34,11 @@ export function CampaignEditScreen({ route, navigation }) {
     <Screen backgroundColor={colors.backdrop} statusBarStyle="light">
       <SheetSurface style={styles.sheet}>
         <View style={styles.header}>
-          <View style={styles.headerSide}>
-            <TextButton label={t('actions.cancel')} onPress={navigation.goBack} />
-          </View>
-          <AppText variant="sectionTitle" role="heading">
+          <TextButton label={t('actions.cancel')} onPress={navigation.goBack} />
+          <AppText variant="sectionTitle" role="heading" style={styles.title}>
             {t(id ? 'form.editTitle' : 'form.newTitle')}
           </AppText>
-          <View style={styles.headerSide} />
+          <View style={styles.headerSpacer} />
         </View>
         <KeyboardAwareScrollView
           ref={scrollRef}
@@ -78,10 +76,14 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 12,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 8,
   },
-  headerSide: { flex: 1, alignItems: 'flex-start' },
+  title: { flexShrink: 0 },
+  // About as wide as Cancel, which centres the title wherever there is room.
+  headerSpacer: { width: 48, flexShrink: 1 },
   fields: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 24 },
   saveButton: { flex: 1 },
 });
