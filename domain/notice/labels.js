@@ -24,13 +24,14 @@ const STORE_WORDS = ['매장', '업체', '가게'];
 const PHONE_WORDS = ['연락처', '전화', '전화번호'];
 const LINK_WORDS = ['링크', 'url', '주소', '페이지', '바로가기'];
 const REVIEW_ACTIONS = combineWords(REVIEW_WORDS, ['', ...SUBMIT_WORDS]);
+const VISIT_AND_REVIEW = combineWords(['체험', '방문'], ['&', '및', '/', '·'], ['리뷰']);
 
 /** Labels that mean the same anywhere in a line. */
 export const SPECIFIC_LABELS = {
-  deadline: combineWords(REVIEW_ACTIONS, DUE_WORDS),
+  deadline: combineWords([...REVIEW_ACTIONS, ...VISIT_AND_REVIEW], DUE_WORDS),
   reviewPeriod: [
     ...combineWords(REVIEW_ACTIONS, ['기간']),
-    ...combineWords(['체험', '방문'], ['&', '및', '/', '·'], ['리뷰'], ['', '기간', '등록기간']),
+    ...combineWords(VISIT_AND_REVIEW, ['', '기간', '등록기간']),
   ],
   otherDate: [
     '발표일',
@@ -68,7 +69,7 @@ export const GENERIC_LABELS = {
   title: ['캠페인명', '캠페인이름', '캠페인제목', '체험단명'],
   storeName: [...combineWords(STORE_WORDS, ['명', '이름']), '상호명', '숙소명'],
   productName: ['상품명', '제품명'],
-  deadline: combineWords(['', ...SUBMIT_WORDS], DUE_WORDS),
+  genericDeadline: combineWords(['', ...SUBMIT_WORDS], DUE_WORDS),
   reviewPeriod: [
     ...combineWords(SUBMIT_WORDS, ['기간']),
     ...combineWords(REVIEW_WORDS, SUBMIT_WORDS),
@@ -82,7 +83,7 @@ export const GENERIC_LABELS = {
   text: [
     ...combineWords(['', '캠페인', '체험단', '리뷰', '작성'], ['미션', '가이드', '가이드라인']),
     ...combineWords(['주의', '유의', '안내', '추가안내', '참고'], ['사항']),
-    ...['영업시간', '해시태그'],
+    ...['영업시간', '해시태그', '예약금', '보증금', '위약금'],
   ],
 };
 

@@ -13,7 +13,8 @@ const DECORATIONS =
   /.\u20e3|[\p{Extended_Pictographic}\p{Emoji_Modifier}\u2460-\u27bf※•\u2800\u3164]/gu;
 const MIDDLE_DOTS = /[ㆍ・∙]/g;
 const TILDES = /[∼〜]/g;
-const DASHES = /[\u2010-\u2015\u2212]/g;
+/** U+1173 is the vowel `ㅡ` after NFKC, which is typed as a dash. */
+const DASHES = /[\u2010-\u2015\u2212\u1173]/g;
 const OPENING_BRACKETS = /[【〔《〈<]/g;
 const CLOSING_BRACKETS = /[】〕》〉>]/g;
 const QUOTES = /[‘’“”「」『』"]/g;

@@ -4,9 +4,8 @@ import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 import { parseISO } from 'date-fns/parseISO';
 
-/** `(금)`, `(선정일)` or `금요일` after a date, and `23:59`, `오후 6시` or `자정`. */
-const DAY_REMARK =
-  /([\d일.]) ?(?:\([^\d()]{1,6}\)|[월화수목금토일]요일)|(\d) [월화수목금토일](?= ?~)/g;
+/** `(금)`, `[금]`, `(선정일)` or `금요일` after a date, and `23:59`, `오후 6시` or `자정`. */
+const DAY_REMARK = /([\d일.]) ?(?:[([][^\d()[\]]{1,6}[)\]]|[월화수목금토일](?:요일|(?= ?~)))/g;
 const TIME_OF_DAY = / (?:(?:오전|오후|밤) ?)?(?:\d{1,2}(?:(?::\d\d){1,2}|시(?: ?\d\d분)?)|자정)/g;
 
 const KOREAN_DATE = /(?:(?:20)?\d\d ?년 ?)?\d{1,2} ?월 ?\d{1,2}/;
@@ -16,7 +15,7 @@ const HYPHENATED_DATE = /(?:20)?\d\d-\d{1,2}-\d{1,2}|\d\d-\d\d/;
 /** Rejects a part of a longer number, and quantities such as `2.5만` and `14일 이내`. */
 const DAY_END = /(?![./]?\d|[월만천원배주개점%]|일 ?(?:간|이내|동안))(?: ?일|\.)?/;
 /** `3/3부터 14일까지` ends on the 14th, but `3/3부터 14일` is a duration. */
-const RANGE_SEPARATOR = /\s?(?:[~→-]|부터(?! ?\d{1,2}일(?!까지))(?: ?~)?|에서)\s?/;
+const RANGE_SEPARATOR = /\s{0,2}(?:[~→-]|부터(?! ?\d{1,2}일(?!까지))(?: ?~)?|에서)\s?/;
 
 const DATE_FORMATS = [KOREAN_DATE, DOTTED_DATE, SLASHED_DATE, HYPHENATED_DATE];
 const DATE = DATE_FORMATS.map((format) => format.source).join('|');
@@ -39,10 +38,7 @@ function parseDateParts(text) {
  * The surrounding texts reach to the neighbouring periods.
  */
 export function findPeriods(text) {
-  const plainText = text
-    .replace(DAY_REMARK, '$1$2 ')
-    .replace(TIME_OF_DAY, '')
-    .replaceAll('  ', ' ');
+  const plainText = text.replace(DAY_REMARK, '$1 ').replace(TIME_OF_DAY, '').replaceAll('  ', ' ');
   const matches = [...plainText.matchAll(PERIOD)];
   const endIndexes = matches.map((match) => match.index + match[0].length);
   return matches.map((match, index) => ({

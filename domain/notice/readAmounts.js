@@ -15,15 +15,15 @@ const AMOUNT = new RegExp(
   'g',
 );
 
-/** A parenthesis that starts with a number, as in `예약금(2만원)`, stays in its clause. */
-const CLAUSE_BOUNDARY = /[,.!] |[/|*)]|\((?!\d)/;
-const DIGIT = /\d/;
+/** `예약금(2만원)` and `노쇼 시, 2만원` are one clause each. */
+const CLAUSE_BOUNDARY = /[.!] |(?<!\D시|으면|경우), |[/|*)]|\((?!\d)/;
 const CONTEXT_LENGTH = 20;
 
-const PENALTY = /위약금|[페패]널티|청구|배상|변상|부과|차감|노쇼|미작성|미등록|않으면/;
+const PENALTY = /위약금|[페패]널티|청구|배상|변상|부과|차감|벌금|취소|노쇼|미작성|미등록|않으면/;
 const CONDITIONAL_PRIZE = /우수|베스트 ?리뷰|추첨|가입|초대 ?시/;
-const DEPOSIT = /예약금|보증금/;
-const EXPENSE = /(?:배송|택배|재료|주차|입장|발렛)[비료]|부담|초과|추가|별도|이상/;
+const DEPOSIT = /예약금|보증금|선입금/;
+const FEE = /(?:배송|택배|재료|주차|입장|발렛|이용|대여|청소)[비료]/;
+const EXPENSE = /부담|초과|추가|별도|이상|유료|현장 ?결제|구매 ?가능/;
 const CASH_REWARD = /페이백|캐시백|환급|원고료|포인트/;
 const PAYBACK_BEFORE = /(?:페이백|캐시백|환급)(?: ?금액?)?[은는]?[ :(]{0,3}$/;
 const PAYBACK_AFTER = /^(?:[을이은]? ?|[가-힣 ]*전액 ?)(?:페이백|캐시백|환급)/;
@@ -31,19 +31,21 @@ const VOUCHER = '(?:식사|이용|체험|시술|숙박|상품|금액)권';
 const BENEFIT_BEFORE = new RegExp(`${VOUCHER}[ :(]{0,3}$`);
 const BENEFIT_AFTER = new RegExp(`^(?:권| ?(?:상당|어치|한도)| ?[가-힣]{0,4} ?${VOUCHER})`);
 const UNIT_PRICE_BEFORE = /(?:[2-9]인.*1인|[인개회]당|각) ?$/;
-const MINIMUM_SPEND_AFTER = /^ ?이상/;
+/** `5만원 이상`, `2만원 x 2` and `2만원 식사권 2매` do not state the whole value. */
+const QUANTIFIER_AFTER = /^ ?이상|^[가-힣 ]{0,6}(?:[x×] ?[2-9]|(?<=권 ?)[2-9][매장])/i;
 const TOTAL_BEFORE = /(?:총|총액|합계)[ :]{0,3}$/;
+/** In a value such as `없음` or `50% 할인`, an amount is only the list price. */
+const NO_FIXED_AMOUNT = /^없음|(?<!\d)\d\d?% ?(?:할인|지원|페이백|환급|$)/;
 
 /** The role of an amount that has no describing word next to it. */
 function getClauseRole(clause) {
   if (DEPOSIT.test(clause)) return 'deposit';
-  if (EXPENSE.test(clause)) return 'expense';
+  if (FEE.test(clause) || EXPENSE.test(clause)) return 'expense';
   return CASH_REWARD.test(clause) ? 'cashReward' : 'unspecified';
 }
 
 function getAmountRole(textBefore, textAfter, clauseRole) {
-  if (UNIT_PRICE_BEFORE.test(textBefore)) return 'unitPrice';
-  if (MINIMUM_SPEND_AFTER.test(textAfter)) return 'expense';
+  if (UNIT_PRICE_BEFORE.test(textBefore) || QUANTIFIER_AFTER.test(textAfter)) return 'partial';
   if (BENEFIT_BEFORE.test(textBefore) || BENEFIT_AFTER.test(textAfter)) return 'benefit';
   const isPaidBack = PAYBACK_BEFORE.test(textBefore) || PAYBACK_AFTER.test(textAfter);
   return isPaidBack && clauseRole !== 'deposit' ? 'payback' : clauseRole;
@@ -66,9 +68,7 @@ function findClauseAmounts(clause) {
 function findAmounts(lines, roles) {
   return lines
     .flatMap((line) => line.split(CLAUSE_BOUNDARY))
-    .filter(
-      (clause) => DIGIT.test(clause) && !PENALTY.test(clause) && !CONDITIONAL_PRIZE.test(clause),
-    )
+    .filter((clause) => !PENALTY.test(clause) && !CONDITIONAL_PRIZE.test(clause))
     .flatMap(findClauseAmounts)
     .filter(({ value, role }) => value !== null && roles.includes(role));
 }
@@ -83,13 +83,15 @@ function selectAmount(labelledAmounts, unlabelledAmounts) {
 }
 
 export function readAmounts({ lines, sections }) {
+  const getValues = (...kinds) =>
+    getLines(sections, ...kinds).filter((line) => !NO_FIXED_AMOUNT.test(line));
   return {
     benefitValue: selectAmount(
-      findAmounts(getLines(sections, 'benefit', 'productName'), ['benefit', 'unspecified']),
+      findAmounts(getValues('benefit', 'productName'), ['benefit', 'unspecified']),
       findAmounts(lines, ['benefit']),
     ),
     paybackAmount: selectAmount(
-      findAmounts(getLines(sections, 'payback'), ['payback', 'cashReward', 'unspecified']),
+      findAmounts(getValues('payback'), ['payback', 'cashReward', 'unspecified']),
       findAmounts(lines, ['payback']),
     ),
   };

@@ -3,21 +3,21 @@ import { getPreferredValue, takeUntil } from './candidates';
 import { OTHER_ACTIVITY_WORDS, REVIEW_WORDS } from './labels';
 import { findPeriods, resolveEndDate } from './periods';
 
-const DATE_KINDS = ['deadline', 'reviewPeriod', 'otherDate'];
 /** What may precede a date in a label's value: punctuation, or a start such as `선정일 ~`. */
 const VALUE_PREFIX = /^(?:[가-힣 ]{1,10}(?:~|부터))?[\s~|/,'*([]{0,5}$/;
 const STARTS_WITH_WORD = /^ ?[가-힣]/;
 
-const DUE_MARKER = /^[ '*\])]{0,3}(?:전?까지|마감|[가-힣 ]{2,8}마감일?$)/;
+const DUE_MARKER = /^[ '*\])]{0,3}(?:전?까지(?!는? ?유지)|마감|[가-힣 ]{2,8}마감일?$)/;
 const CLAUSE_START = /[,.!?/|]/;
 const CLAUSE_END = /[,.!?/|(]/;
 /** The `방문 후` of `후기는 방문 후 3/21까지`, which the date is not about. */
 const PREREQUISITE = /[가-힣]{2,4} ?후 /g;
-const ACTIVITY_WORDS = [...OTHER_ACTIVITY_WORDS, ...REVIEW_WORDS, '답장', '연락', '입력']
+const ACTIVITY_WORDS = [...OTHER_ACTIVITY_WORDS, ...REVIEW_WORDS, '답장', '연락', '입력', '지급']
   .join('|')
   .replaceAll(' ', ' ?');
-/** An activity and its topic particle, if any. `리뷰어`, `리뷰노트` and `원고료` are not activities. */
-const ACTIVITY = new RegExp(`(${ACTIVITY_WORDS})(?!어|노트|플레이스|료)([은는])?`, 'g');
+const NOUN_SUFFIX = /어|노트|플레이스|료| ?(?:가이드|[제상]품|수정)/;
+/** An activity and its topic particle, if any. `리뷰어`, `원고료` and `리뷰 제품` are not activities. */
+const ACTIVITY = new RegExp(`(${ACTIVITY_WORDS})(?!${NOUN_SUFFIX.source})([은는])?`, 'g');
 
 /** The periods at the start of a value, without those in a remark or a sentence after them. */
 function findLeadingPeriods(lines) {
@@ -31,10 +31,10 @@ function findLeadingPeriods(lines) {
 
 /** A copied table lists n labels and then n values. For a label with its own value, n is 1. */
 function findLabelledPeriods(sections) {
-  const periodsByKind = { deadline: [], reviewPeriod: [], otherDate: [] };
+  const periodsByKind = { deadline: [], reviewPeriod: [], genericDeadline: [], otherDate: [] };
   let pendingKinds = [];
   for (const { kind, lines } of sections) {
-    if (!DATE_KINDS.includes(kind)) {
+    if (!(kind in periodsByKind)) {
       pendingKinds = [];
       continue;
     }
@@ -50,11 +50,14 @@ function findLabelledPeriods(sections) {
   return periodsByKind;
 }
 
+/** False for `3/3 (14일간)`: a single date before other text can be the start of the period. */
+function hasStatedEnd({ endText, textBefore, textAfter }) {
+  if (endText || textBefore.includes('~')) return true;
+  return textAfter.trim() === '' || DUE_MARKER.test(textAfter);
+}
+
 function findActivities(clause) {
-  return [...clause.matchAll(ACTIVITY)].map(([, word, particle]) => ({
-    word,
-    isTopic: particle !== undefined,
-  }));
+  return [...clause.matchAll(ACTIVITY)].map(([, word, particle]) => ({ word, particle }));
 }
 
 /** True for `후기는 3/21까지`, `리뷰 ~3/21` and `3/21까지 리뷰`; false for `3/14까지 방문 후 리뷰`. */
@@ -65,17 +68,17 @@ function isReviewDueDate({ textBefore, textAfter }) {
   if (!DUE_MARKER.test(textAfter)) return false;
 
   const [following] = findActivities(textAfter.split(CLAUSE_END)[0]);
-  const belongsToFollowing = following && !following.isTopic && !preceding?.isTopic;
+  const belongsToFollowing = following && !following.particle && !preceding?.particle;
   return REVIEW_WORDS.includes((belongsToFollowing ? following : preceding)?.word);
 }
 
 export function readDeadline({ lines, sections }, today) {
   const resolveEndDates = (periods) =>
     periods.map((period) => resolveEndDate(period, today)).filter(Boolean);
-  const { deadline, reviewPeriod } = findLabelledPeriods(sections);
+  const { deadline, reviewPeriod, genericDeadline } = findLabelledPeriods(sections);
   return getPreferredValue(
     resolveEndDates(deadline),
-    resolveEndDates(reviewPeriod),
-    resolveEndDates(lines.flatMap(findPeriods).filter(isReviewDueDate)),
+    resolveEndDates(reviewPeriod.filter(hasStatedEnd)),
+    resolveEndDates([...genericDeadline, ...lines.flatMap(findPeriods).filter(isReviewDueDate)]),
   );
 }

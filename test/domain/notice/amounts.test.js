@@ -22,6 +22,7 @@ test.each([
   '제공: 커트 4만원, 기장 추가 1만원',
   '제공: 커트 4만원 (예약금 1만원)',
   '제공내역\n커트 4만원\n노쇼 시 2만원',
+  '제공내역\n커트 4만원\n예약금\n2만원',
 ])('reads the benefit beside an expense in %j', (text) => {
   expect(parseLines(text).benefitValue).toBe(40_000);
 });
@@ -29,6 +30,13 @@ test.each([
 test.each([
   '예약금(2만원)',
   '보증금 50,000원',
+  '네일 / 선입금 2만원',
+  '네일 (당일 취소 시, 2만원)',
+  '숙박 1박 (바베큐 이용료 2만원)',
+  '수업 1회 (현장 결제 1만원)',
+  '펌 50% 할인 (정가 12만원)',
+  '크림 15,000원 x 2개',
+  '2만원 식사권 2매',
   '미작성 시 5만원 상당의 비용 청구',
   '5만원 이상 주문 시 음료',
   '원고료 3만원',
@@ -56,9 +64,12 @@ test.each([
   expect(parseLines(text)).toEqual({ paybackAmount: 10_000 });
 });
 
-test.each(['예약금 2만원 환급', '페이백: 없음', '페이백은 5만원 이상 결제하면 받습니다.'])(
-  'does not read a payback from %s',
-  (text) => {
-    expect(parseLines(text).paybackAmount).toBeUndefined();
-  },
-);
+test.each([
+  '예약금 2만원 환급',
+  '페이백: 없음',
+  '페이백: 없음 (제품가 2만원)',
+  '페이백: 구매가 2만원 중 50%',
+  '페이백은 5만원 이상 결제하면 받습니다.',
+])('does not read a payback from %s', (text) => {
+  expect(parseLines(text).paybackAmount).toBeUndefined();
+});

@@ -9,6 +9,7 @@ test.each([
   '마감일',
   '체험&리뷰',
   '체험 & 리뷰',
+  '방문 및 리뷰 마감',
   '리 뷰 마 감',
   '블로그 리뷰 마감',
   '리뷰 마감(필수)',
@@ -31,6 +32,9 @@ test.each([
   ['3월 3일부터 21일까지', '2027-03-21'],
   ['3/3 00:00 ~ 3/21 23:59', '2027-03-21'],
   ['3/3 수 ~ 3/21 일', '2027-03-21'],
+  ['3/3수~3/21일', '2027-03-21'],
+  ['3.3 [수] ~ 3.21 [일]', '2027-03-21'],
+  ['3월 3일 ㅡ 3월 21일', '2027-03-21'],
   ['03.10. 11:00', '2027-03-10'],
   ['3/3(선정일) ~ 3/21', '2027-03-21'],
   ['선정일 ~ 3/21', '2027-03-21'],
@@ -73,6 +77,9 @@ test.each([
   '방문은 3/14까지 하시고 리뷰 남겨 주세요.',
   '방문 기간: 3/14까지 (리뷰 필수)',
   '영수증 리뷰는 3/10까지',
+  '리뷰 제품은 3/5까지 도착합니다.',
+  '리뷰는 8/21까지 유지해 주세요.',
+  '리뷰 등록 시 4/5까지 포인트가 지급됩니다.',
   '리뷰 마감\n결과 발표\n3/25',
 ])('does not take the date of another activity from %j', (text) => {
   expect(parseLines(text).deadline).toBeUndefined();
@@ -80,6 +87,8 @@ test.each([
 
 test.each([
   '3/3 ~',
+  '3/3 (14일간)',
+  '3/3 - 별도 안내',
   '3/3부터 2주',
   '3/3부터 14일 이내',
   '3/3부터 14일',
@@ -96,6 +105,14 @@ test.each(['2/29', '4/31', '13/1', '3.25~5', '03.10.27'])('rejects the invalid d
 
 test('prefers a stated deadline to the end of the review period', () => {
   expect(parseLines('체험&리뷰: 3/3 ~ 3/20\n리뷰 마감: 3/21').deadline).toBe('2027-03-21');
+});
+
+test('prefers the review period to a due date that names no activity', () => {
+  expect(parseLines('마감일: 3/8\n리뷰 기간: 3/10 ~ 3/21').deadline).toBe('2027-03-21');
+});
+
+test('reads a range that is split across lines', () => {
+  expect(parseLines('리뷰 기간\n03.03(수)\n~\n03.21(일)').deadline).toBe('2027-03-21');
 });
 
 test('leaves the deadline empty when two labels disagree', () => {
