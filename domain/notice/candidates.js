@@ -4,14 +4,10 @@ const SENTENCE_ENDING = /니다|[세해어아에예려네게돼]요|이[고구]�
 const INSTRUCTION_WORD =
   /(?:^| )(?:기재|포함|이상|필수|언급|삽입|작성|참고|확인|없음|불가|반복|꼭|반드시)(?![가-힣])|본문|제목에/;
 
-/** Returns the value that all `candidates` have, or undefined if there is none or they differ. */
-export function getUniqueValue(candidates) {
+/** Returns the value in the first non-empty list, or undefined if its candidates differ. */
+export function getUniqueValue(...candidateLists) {
+  const candidates = candidateLists.find((list) => list.length > 0) ?? [];
   return new Set(candidates).size === 1 ? candidates[0] : undefined;
-}
-
-/** Like `getUniqueValue`, for the first of `candidateLists` that is not empty. */
-export function getPreferredValue(...candidateLists) {
-  return getUniqueValue(candidateLists.find((candidates) => candidates.length > 0) ?? []);
 }
 
 /** Returns the elements of `items` before the first one that satisfies `predicate`. */

@@ -1,5 +1,5 @@
 /** Infers the campaign type and the category from vocabulary. Mixed evidence gives no result. */
-import { getPreferredValue, getUniqueValue } from './candidates';
+import { getUniqueValue } from './candidates';
 import { getLines } from './sections';
 
 const TYPE_NAMES = { visit: /방문형|포장형/, delivery: /배송형|구매형/ };
@@ -35,7 +35,7 @@ function findTypes(patterns, text) {
 export function inferCampaignType({ lines }, address) {
   const text = lines.join('\n');
   const namedType = getUniqueValue(findTypes(TYPE_NAMES, text));
-  return namedType ?? getPreferredValue(findTypes(TYPE_HINTS, text), address ? ['visit'] : []);
+  return namedType ?? getUniqueValue(findTypes(TYPE_HINTS, text), address ? ['visit'] : []);
 }
 
 /** `kids` names the audience, so it takes precedence: `키즈카페` is not food. */

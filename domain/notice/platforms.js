@@ -28,14 +28,12 @@ const PLATFORM_NAME = new RegExp(
 /** `강남맛집` is also a common search keyword. It names the platform only as a sender. */
 const GANGNAM_KEYWORD = /강남 ?맛집(?!\]| ?(?:체험단|입니다|선정|당첨))/g;
 
-export function isHostInDomain(host, domain) {
-  return host === domain || host.endsWith(`.${domain}`);
+export function isHostInDomains(host, domains) {
+  return domains.some((domain) => host === domain || host.endsWith(`.${domain}`));
 }
 
 export function findPlatformByHost(host) {
-  return PLATFORMS.find((name) =>
-    PLATFORM_DOMAINS[name].some((domain) => isHostInDomain(host, domain)),
-  );
+  return PLATFORMS.find((name) => isHostInDomains(host, PLATFORM_DOMAINS[name]));
 }
 
 export function findPlatformByName(text) {

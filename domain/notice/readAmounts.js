@@ -1,6 +1,6 @@
 /** Reads the benefit and the payback, and tells them from money that the blogger would pay. */
 import { parseAmount } from '@/domain/amount';
-import { getPreferredValue } from './candidates';
+import { getUniqueValue } from './candidates';
 import { getLines } from './sections';
 
 /** `3만 5천원` and `3만 상당`; `38,700원`; `₩45,000`. `parseAmount` decides which are valid. */
@@ -22,8 +22,8 @@ const CONTEXT_LENGTH = 20;
 const PENALTY = /위약금|[페패]널티|청구|배상|변상|부과|차감|벌금|취소|노쇼|미작성|미등록|않으면/;
 const CONDITIONAL_PRIZE = /우수|베스트 ?리뷰|추첨|가입|초대 ?시/;
 const DEPOSIT = /예약금|보증금|선입금/;
-const FEE = /(?:배송|택배|재료|주차|입장|발렛|이용|대여|청소)[비료]/;
-const EXPENSE = /부담|초과|추가|별도|이상|유료|현장 ?결제|구매 ?가능/;
+const EXPENSE =
+  /(?:배송|택배|재료|주차|입장|발렛|이용|대여|청소)[비료]|부담|초과|추가|별도|이상|유료|현장 ?결제|구매 ?가능/;
 const CASH_REWARD = /페이백|캐시백|환급|원고료|포인트/;
 const PAYBACK_BEFORE = /(?:페이백|캐시백|환급)(?: ?금액?)?[은는]?[ :(]{0,3}$/;
 const PAYBACK_AFTER = /^(?:[을이은]? ?|[가-힣 ]*전액 ?)(?:페이백|캐시백|환급)/;
@@ -40,7 +40,7 @@ const NO_FIXED_AMOUNT = /^없음|(?<!\d)\d\d?% ?(?:할인|지원|페이백|환�
 /** The role of an amount that has no describing word next to it. */
 function getClauseRole(clause) {
   if (DEPOSIT.test(clause)) return 'deposit';
-  if (FEE.test(clause) || EXPENSE.test(clause)) return 'expense';
+  if (EXPENSE.test(clause)) return 'expense';
   return CASH_REWARD.test(clause) ? 'cashReward' : 'unspecified';
 }
 
@@ -76,7 +76,7 @@ function findAmounts(lines, roles) {
 /** Several amounts can be parts or alternatives, so only a stated total resolves them. */
 function selectAmount(labelledAmounts, unlabelledAmounts) {
   const amounts = labelledAmounts.length > 0 ? labelledAmounts : unlabelledAmounts;
-  return getPreferredValue(
+  return getUniqueValue(
     amounts.filter(({ isTotal }) => isTotal).map(({ value }) => value),
     amounts.map(({ value }) => value),
   );

@@ -1,5 +1,5 @@
 /** Picks the review deadline among a notice's dates, by its label or by the sentence around it. */
-import { getPreferredValue, takeUntil } from './candidates';
+import { getUniqueValue, takeUntil } from './candidates';
 import { OTHER_ACTIVITY_WORDS, REVIEW_WORDS } from './labels';
 import { findPeriods, resolveEndDate } from './periods';
 
@@ -76,7 +76,7 @@ export function readDeadline({ lines, sections }, today) {
   const resolveEndDates = (periods) =>
     periods.map((period) => resolveEndDate(period, today)).filter(Boolean);
   const { deadline, reviewPeriod, genericDeadline } = findLabelledPeriods(sections);
-  return getPreferredValue(
+  return getUniqueValue(
     resolveEndDates(deadline),
     resolveEndDates(reviewPeriod.filter(hasStatedEnd)),
     resolveEndDates([...genericDeadline, ...lines.flatMap(findPeriods).filter(isReviewDueDate)]),

@@ -1,7 +1,7 @@
 /** Reads the campaign page, the booking page and the platform, which a link identifies best. */
 import { normalizeUrl } from '@/domain/url';
-import { getPreferredValue } from './candidates';
-import { findPlatformByHost, findPlatformByName, isHostInDomain } from './platforms';
+import { getUniqueValue } from './candidates';
+import { findPlatformByHost, findPlatformByName, isHostInDomains } from './platforms';
 import { getBookingLines, getLines } from './sections';
 
 /** A host after a scheme, or a bare host before a path, as in `naver.me/abc`. */
@@ -33,20 +33,16 @@ function isCampaignPage({ platform, path }) {
   return platform !== undefined && CAMPAIGN_ID.test(path) && !OTHER_PLATFORM_PAGE.test(path);
 }
 
-function isBookingService({ host }) {
-  return BOOKING_DOMAINS.some((domain) => isHostInDomain(host, domain));
-}
-
 export function readLinks({ lines, sections }) {
   const links = findLinks(lines);
   const textLines = getLines(sections, 'text', 'title');
   const bookingLink =
-    links.find(isBookingService) ??
+    links.find(({ host }) => isHostInDomains(host, BOOKING_DOMAINS)) ??
     findLinks(getBookingLines(sections)).find(({ platform }) => !platform);
   return {
     platform:
       links.find(({ platform }) => platform)?.platform ?? findPlatformByName(textLines.join('\n')),
-    campaignUrl: getPreferredValue(
+    campaignUrl: getUniqueValue(
       findLinks(getLines(sections, 'campaignLink')).map(({ url }) => url),
       links.filter(isCampaignPage).map(({ url }) => url),
     ),

@@ -60,8 +60,8 @@ function readNameBefore(pattern, line) {
   return endIndex === -1 ? undefined : extractName(line.slice(0, endIndex).replace(GREETING, ''));
 }
 
-function readSelectedName(line) {
-  return readNameBefore(SELECTION_VERB, line);
+function readSelectedNames(lines) {
+  return lines.map((line) => readNameBefore(SELECTION_VERB, line)).filter(Boolean);
 }
 
 function readMentionedName(line) {
@@ -89,7 +89,7 @@ export function hasSeveralCampaigns({ lines, sections }) {
   return [
     readLabelledNames(sections, 'title'),
     readLabelledNames(sections, 'storeName'),
-    lines.map(readSelectedName).filter(Boolean),
+    readSelectedNames(lines),
   ].some((names) => names.some((name) => !name.includes(names[0]) && !names[0].includes(name)));
 }
 
@@ -98,7 +98,7 @@ export function readNames({ lines, sections }) {
   const title =
     readLabelledNames(sections, 'title')[0] ??
     storeName ??
-    lines.map(readSelectedName).find(Boolean) ??
+    readSelectedNames(lines)[0] ??
     readLabelledNames(sections, 'productName')[0] ??
     lines.map(readMentionedName).find(Boolean) ??
     readHeadingName(sections);
