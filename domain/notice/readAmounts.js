@@ -20,7 +20,7 @@ const CLAUSE_BOUNDARY = /[.!] |(?<!\D시|으면|경우), |[/|*)]|\((?!\d)/;
 const CONTEXT_LENGTH = 20;
 
 const PENALTY = /위약금|[페패]널티|청구|배상|변상|부과|차감|벌금|취소|노쇼|미작성|미등록|않으면/;
-const CONDITIONAL_PRIZE = /우수|베스트 ?리뷰|추첨|가입|초대 ?시/;
+const PROMOTION = /우수|베스트 ?리뷰|추첨|가입|초대 ?시|신규 ?고객|첫 ?구매|언급/;
 const DEPOSIT = /예약금|보증금|선입금/;
 const EXPENSE =
   /(?:배송|택배|재료|주차|입장|발렛|이용|대여|청소)[비료]|부담|초과|추가|별도|이상|유료|현장 ?결제|구매 ?가능/;
@@ -68,7 +68,7 @@ function findClauseAmounts(clause) {
 function findAmounts(lines, roles) {
   return lines
     .flatMap((line) => line.split(CLAUSE_BOUNDARY))
-    .filter((clause) => !PENALTY.test(clause) && !CONDITIONAL_PRIZE.test(clause))
+    .filter((clause) => !PENALTY.test(clause) && !PROMOTION.test(clause))
     .flatMap(findClauseAmounts)
     .filter(({ value, role }) => value !== null && roles.includes(role));
 }

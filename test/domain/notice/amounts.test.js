@@ -51,6 +51,10 @@ test.each([
   expect(parseLines(`제공내역: ${value}`).benefitValue).toBeUndefined();
 });
 
+test('ignores a promotion that the post has to mention', () => {
+  expect(parseLines('1만원 상당의 사은품을 언급해 주세요.').benefitValue).toBeUndefined();
+});
+
 test('ignores a price with neither a label nor a benefit word', () => {
   expect(parseLines('대표 메뉴는 12,000원입니다.').benefitValue).toBeUndefined();
 });
