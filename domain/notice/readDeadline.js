@@ -18,6 +18,9 @@ const ACTIVITY_WORDS = [...OTHER_ACTIVITY_WORDS, ...REVIEW_WORDS, '답장', '연
 const NOUN_SUFFIX = /어|노트|플레이스|료| ?(?:가이드|[제상]품|수정)/;
 /** An activity and its topic particle, if any. `리뷰어`, `원고료` and `리뷰 제품` are not activities. */
 const ACTIVITY = new RegExp(`(${ACTIVITY_WORDS})(?!${NOUN_SUFFIX.source})([은는])?`, 'g');
+/** What may follow a review's due date: nothing, a copula, a request, or a verb of posting. */
+const POSTING_PREDICATE =
+  /(?:까지|마감일?)(?:[^가-힣]*$|입|이|예|요)|부탁|작성|등록|제출|발행|완료|올[려리]|남[겨기]|써 ?주/;
 
 /** The periods at the start of a value, without those in a remark or a sentence after them. */
 function findLeadingPeriods(lines) {
@@ -67,7 +70,11 @@ function isReviewDueDate({ textBefore, textAfter }) {
   if (textBefore.trimEnd().endsWith('~') && preceding) return REVIEW_WORDS.includes(preceding.word);
   if (!DUE_MARKER.test(textAfter)) return false;
 
-  const [following] = findActivities(textAfter.split(CLAUSE_END)[0]);
+  const [followingText] = textAfter.split(CLAUSE_END);
+  const [following] = findActivities(followingText);
+  // In `리뷰 작성을 위해 5/15까지 와 주세요`, the date belongs to a verb that no table lists.
+  if (!following && !preceding?.particle && !POSTING_PREDICATE.test(followingText)) return false;
+
   const belongsToFollowing = following && !following.particle && !preceding?.particle;
   return REVIEW_WORDS.includes((belongsToFollowing ? following : preceding)?.word);
 }
