@@ -23,8 +23,8 @@ const PROVINCE_ALIASES = {
   제주특별자치도: ['제주', '제주도'],
 };
 
-/** Former names that apply to only a part of a province. */
-const FORMER_NAMES = [
+/** Former and informal names that apply to only a part of a province. */
+const DISTRICT_ALIASES = [
   { areaPattern: /^전남광주통합특별시 \S+구$/, names: ['광주광역시', '광주시', '광주'] },
   { areaPattern: /^전남광주통합특별시 \S+[시군]( |$)/, names: ['전라남도'] },
   { areaPattern: /^대구광역시 군위군/, names: ['경상북도', '경북'] },
@@ -32,13 +32,16 @@ const FORMER_NAMES = [
   { areaPattern: /^인천광역시 (제물포구|영종구)/, names: ['중구'] },
   { areaPattern: /^인천광역시 제물포구/, names: ['동구'] },
   { areaPattern: /^인천광역시 (서해구|검단구)/, names: ['서구'] },
+  { areaPattern: /^부산광역시 부산진구/, names: ['진구'] },
+  { areaPattern: /^경기도 고양시 일산동구/, names: ['일산', '동구'] },
+  { areaPattern: /^경기도 고양시 일산서구/, names: ['일산', '서구'] },
 ];
 
 const PROVINCES = Object.keys(PROVINCE_ALIASES);
 const PROVINCE_NAMES = new Set(Object.entries(PROVINCE_ALIASES).flat(2));
 
-/** 마포구 is also written 마포, but 중구 is never written 중. */
-const OPTIONAL_SUFFIX = /(?<=..)[시군구읍면]$/;
+/** 마포구 is also written 마포, but 중구 is never 중. 성수 and 판교 rarely mean the 면 of that name. */
+const OPTIONAL_SUFFIX = /(?<=..)[시군구읍]$/;
 /** A 면 that grows becomes an 읍 of the same name. */
 const PROMOTED_TOWN_SUFFIX = /읍$/;
 const CITY_SUFFIX = /[시군]$/;
@@ -55,11 +58,11 @@ function getAliases(name) {
 /** Returns the Set of every name that an address in `area` may contain. */
 function getAreaNames(area) {
   const officialNames = area.split(' ');
-  const renamings = FORMER_NAMES.filter(({ areaPattern }) => areaPattern.test(area));
+  const districtAliases = DISTRICT_ALIASES.filter(({ areaPattern }) => areaPattern.test(area));
   return new Set([
     ...officialNames,
     ...officialNames.flatMap(getAliases),
-    ...renamings.flatMap(({ names }) => names),
+    ...districtAliases.flatMap(({ names }) => names),
   ]);
 }
 

@@ -12,7 +12,7 @@ const MAX_MAIN_NUMBER_DIFFERENCE = 20;
 /** Road numbers advance by one about every 10 m, so this is about 1 km of road. */
 const MAX_NUMBER_DISTANCE = 100;
 /** Matches further apart than this are different locations. */
-const SAME_LOCATION_METERS = 1000;
+const MAX_SAME_LOCATION_METERS = 1000;
 
 /** Counts the numbers between two buildings. A sub-number counts along a lane off the road. */
 function getNumberDistance(from, to) {
@@ -31,7 +31,7 @@ function selectNearestMatch(matches) {
 function selectUnambiguousMatch(matches) {
   const nearest = selectNearestMatch(matches);
   const isOneLocation = matches.every(
-    ({ building }) => getDistanceMeters(building, nearest.building) <= SAME_LOCATION_METERS,
+    ({ building }) => getDistanceMeters(building, nearest.building) <= MAX_SAME_LOCATION_METERS,
   );
   return isOneLocation ? nearest : undefined;
 }

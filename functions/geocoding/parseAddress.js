@@ -12,8 +12,8 @@ const MAIN_NUMBER = String.raw`(?<numberPrefix>지하|산)? ?(?<mainNumber>[1-9]
 const SUB_NUMBER = String.raw`(?:(?: ?[-의] ?| ?번지 ?(?=\d+(?:호| |$)))(?<subNumber>\d+)호?)?`;
 /** What may follow the number. Any other text makes it a count, as in "양화로 2층". */
 const NUMBER_END = String.raw`(?=$| |번지|번 |번$|외|지하|지상|-\d+층)`;
-/** Excludes "신촌로 4 길", "중앙로 12번 길" and "을지로3가 4번 출구". */
-const NO_DETACHED_UNIT = String.raw`(?! ?번? ?(?:[가나다라안]?길|층)(?![가-힣])| ?번 ?출구)`;
+/** Excludes "신촌로 4 길", "중앙로 12번 길", "을지로3가 4번 출구" and "가로수길 5 분". */
+const NO_DETACHED_UNIT = String.raw`(?! ?번? ?(?:[가나다라안]?길|층|분|인|호점)(?![가-힣])| ?번 ?출구)`;
 const BUILDING_NUMBER = new RegExp(
   [AFTER_STREET_NAME, MAIN_NUMBER, SUB_NUMBER, NUMBER_END, NO_DETACHED_UNIT].join(''),
   'g',
@@ -76,7 +76,10 @@ function* generateDivisions(words, knownAreaNames) {
 }
 
 function* generateCandidates(words, knownAreaNames) {
-  yield* generateDivisions(words, knownAreaNames);
+  // A word is an area where it can be: "서울 대학로" is in 서울, not on 시흥's 서울대학로.
+  yield* [...generateDivisions(words, knownAreaNames)].sort(
+    (first, second) => second.areaNames.length - first.areaNames.length,
+  );
 
   const splitWords = words.flatMap((word) => splitJoinedWord(word, knownAreaNames));
   for (const { areaNames, streetName } of generateDivisions(splitWords, knownAreaNames)) {
