@@ -22,7 +22,7 @@ export function createSyncEngine({
   /** The last `updatedAt` reported through onWriteRefused, by path. */
   const reportedRefusals = new Map();
   /** The parts that run between startSync and stopSync, or null. */
-  let session = null;
+  let transfers = null;
   let hasDownloadFailed = false;
   let downloadTimer;
   let reportedStatus = getDownloadStatus();
@@ -61,7 +61,7 @@ export function createSyncEngine({
     else if (error.reason !== 'unreachable') onError(error);
   }
 
-  function createSession() {
+  function createTransfers() {
     const { mergeDocuments, stopMerging } = createMergeQueue(store);
     const options = { store, database, uid, mergeDocuments };
     const uploader = createUploader({
@@ -85,44 +85,44 @@ export function createSyncEngine({
   }
 
   function startTransfers() {
-    session.downloaders.forEach((downloader) => downloader.startDownloading());
-    session.uploader.retryUploads();
+    transfers.downloaders.forEach((downloader) => downloader.startDownloading());
+    transfers.uploader.retryUploads();
   }
 
   function stopDownloads() {
-    session.downloaders.forEach((downloader) => downloader.stopDownloading());
+    transfers.downloaders.forEach((downloader) => downloader.stopDownloading());
   }
 
   function startSync() {
-    if (session) return;
-    session = createSession();
+    if (transfers) return;
+    transfers = createTransfers();
     startTransfers();
     markDownloadStarted();
   }
 
   /** Responses that arrive after this call are discarded. */
   function stopSync() {
-    if (!session) return;
+    if (!transfers) return;
     clearTimeout(downloadTimer);
     stopDownloads();
-    session.uploader.stopUploads();
-    session.stopMerging();
-    session = null;
+    transfers.uploader.stopUploads();
+    transfers.stopMerging();
+    transfers = null;
   }
 
   /** Retries everything now instead of after a backoff. Does nothing while sync is stopped. */
   async function resumeSync() {
-    if (!session) return;
-    const resumedSession = session;
+    if (!transfers) return;
+    const resumedTransfers = transfers;
     stopDownloads();
     markDownloadStarted();
     await database.restartConnection().catch(reportFailure);
-    if (session === resumedSession) startTransfers();
+    if (transfers === resumedTransfers) startTransfers();
   }
 
   store.subscribeToChanges(() => {
     reportStatus();
-    session?.uploader.uploadPendingRecords();
+    transfers?.uploader.uploadPendingRecords();
   });
 
   return { startSync, stopSync, resumeSync, getDownloadStatus };

@@ -20,6 +20,7 @@ export function startDownload({
   onFailure,
 }) {
   let isStopped = false;
+  let hasBeenCurrent = false;
   let newestSyncedAt = 0;
   let latestMerge = Promise.resolve();
   let cursorTimer;
@@ -60,9 +61,14 @@ export function startDownload({
   function handleSnapshot({ documents, isCurrent }) {
     if (isStopped) return;
     clearTimeout(cursorTimer);
-    for (const { syncedAt } of documents) newestSyncedAt = Math.max(newestSyncedAt, syncedAt);
+    // Later snapshots do not move the cursor: the SDK reports this device's own writes as current
+    // even while the listener's connection is stalled and other devices' writes are missing.
+    if (!hasBeenCurrent) {
+      for (const { syncedAt } of documents) newestSyncedAt = Math.max(newestSyncedAt, syncedAt);
+    }
     if (documents.length > 0) latestMerge = mergeDocuments(documents).catch(handleFailure);
     if (!isCurrent) return;
+    hasBeenCurrent = true;
 
     // A cursor of 0 skips nothing, and records that the first download is complete.
     if (store.getCursor(collectionName) === null) saveCursor(0);

@@ -40,6 +40,14 @@ describe('the cursor', () => {
     expect(getCursor()).toBe(0);
   });
 
+  test("does not advance to the echo of this device's own write", async () => {
+    await advanceTime(6000);
+    const cursor = getCursor();
+    await device.store.updateCampaign('a', { notes: 'Edited' });
+    await advanceTime(60_000);
+    expect(getCursor()).toBe(cursor);
+  });
+
   test('is where the next launch starts', async () => {
     await advanceTime(6000);
     await terminateDevice(device);
