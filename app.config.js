@@ -97,6 +97,7 @@ function getCommonPlugins(settings) {
       { light: COLORS.light.primary, dark: COLORS.dark.primary },
     ],
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 100 }],
+    './plugins/withoutPushRegistration',
   ];
 }
 

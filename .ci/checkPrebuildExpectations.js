@@ -17,6 +17,7 @@ const RELEASE_EXPECTATIONS = {
       file: MANIFEST,
       present: [
         'android:allowBackup="false"',
+        '"firebase_messaging_auto_init_enabled" android:value="false"',
         '"com.google.android.geo.API_KEY" android:value="placeholder-maps-key"',
         '"expo.modules.notifications.default_notification_icon"',
       ],
