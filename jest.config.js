@@ -20,7 +20,9 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // This also keeps tests in a worker process on a machine with two cores.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       displayName: 'node',

@@ -14,19 +14,20 @@ export function SessionProvider({ children }) {
   const { t } = useTranslation();
   const { showBoundary } = useErrorBoundary();
   const [session, setSession] = useState(undefined);
-  const [{ startManager, deleteAccount }] = useState(() =>
+  const [manager] = useState(() =>
     createSessionManager({
       services,
       t,
       onSessionChange: setSession,
       onWriteRefused: () => showErrorToast(t('sync.writeRefused')),
+      onForcedSignOut: () => showErrorToast(t('account.forcedSignOut')),
       onAccountDeleted: () => showSuccessToast(t('deleteAccount.done')),
       onFatalError: showBoundary,
     }),
   );
-  useEffect(() => startManager(), [startManager]);
+  useEffect(() => manager.startManager(), [manager]);
 
-  const value = useMemo(() => ({ session, deleteAccount }), [session, deleteAccount]);
+  const value = useMemo(() => ({ session, manager }), [session, manager]);
   if (session === undefined) return null;
 
   // The key discards every screen, sheet and cached query of the previous user.
@@ -41,6 +42,6 @@ export function useSession() {
   return use(SessionContext).session;
 }
 
-export function useDeleteAccount() {
-  return use(SessionContext).deleteAccount;
+export function useSessionManager() {
+  return use(SessionContext).manager;
 }

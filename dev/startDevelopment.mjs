@@ -20,8 +20,7 @@ const isLan = parseArgs({ options: { lan: { type: 'boolean' } } }).values.lan;
 if (isLan) writeLanConfig();
 
 const command = [
-  'firebase emulators:exec --project demo-postdue --log-verbosity QUIET',
-  `--config ${isLan ? LAN_CONFIG_PATH : 'firebase.json'} --only ${EMULATORS.join(',')}`,
+  `npm run --silent emulators:exec -- --config ${isLan ? LAN_CONFIG_PATH : 'firebase.json'}`,
   `"npm run --silent seed && expo start dev --dev-client ${isLan ? '--lan' : '--localhost'}"`,
 ].join(' ');
 
@@ -31,5 +30,4 @@ process.on('SIGINT', () => {});
 spawn(command, {
   shell: true,
   stdio: 'inherit',
-  env: { ...process.env, METADATA_SERVER_DETECTION: 'none' },
 }).on('exit', (exitCode) => process.exit(exitCode ?? 0));

@@ -1,12 +1,12 @@
 /** The remote steps of deleting an account. The session manager erases local data between them. */
 
-/** Nothing is destroyed until reauthentication has succeeded. */
+/** The request comes last, because it can take effect although its response is lost. */
 export async function requestAccountDeletion({ auth, functions, crashReporter }, credentials) {
   if (credentials) await auth.reauthenticateUser(credentials);
-  await functions.requestAccountDeletion();
   if (credentials?.authorizationCode) {
     await auth.revokeAppleToken(credentials.authorizationCode).catch(crashReporter.recordError);
   }
+  await functions.requestAccountDeletion();
 }
 
 /** If `deleteUser` fails, the server's daily purge removes the Auth user. */

@@ -14,6 +14,8 @@ export function createReminders({ store, services, t, onPermissionChange }) {
   let isEnableRequested = false;
   let isRescheduleQueued = false;
   let isStopped = false;
+  /** The JSON of the plan that is scheduled now, or null if that is unknown. */
+  let scheduledPlanJson = null;
 
   async function requestPermission() {
     await notifications.createChannel(t('reminder.channel'));
@@ -38,17 +40,20 @@ export function createReminders({ store, services, t, onPermissionChange }) {
     await saveSettings({ store, device }, { reminderEnabled: true });
   }
 
-  async function replaceScheduledReminders() {
+  async function createPlan() {
     const { reminderEnabled, reminderTime } = store.getSettings();
+    if (!reminderEnabled || !isPermissionGranted) return [];
     const isTodayPending = await notifications.isReminderPending(Date.now());
-    await reminderScheduler.cancelAll();
-    if (!reminderEnabled || !isPermissionGranted) return;
+    return planReminders(store.getCampaigns(), { reminderTime, now: Date.now(), isTodayPending });
+  }
 
-    const plan = planReminders(store.getCampaigns(), {
-      reminderTime,
-      now: Date.now(),
-      isTodayPending,
-    });
+  /** An unchanged plan stays as it is, because an app killed during the loop loses reminders. */
+  async function replaceScheduledReminders() {
+    const plan = await createPlan();
+    if (JSON.stringify(plan) === scheduledPlanJson) return;
+
+    await reminderScheduler.cancelAll();
+    scheduledPlanJson = JSON.stringify(plan);
     for (const { time, dueCount, urgentCount } of plan) {
       const body = t('reminder.body', { dueCount, urgentCount });
       await reminderScheduler.schedule(time, body).catch(crashReporter.recordError);
@@ -69,6 +74,12 @@ export function createReminders({ store, services, t, onPermissionChange }) {
       .catch(crashReporter.recordError);
   }
 
+  /** For the foreground: the system may have cancelled alarms, or allowed exact ones. */
+  function forceReschedule() {
+    scheduledPlanJson = null;
+    return rescheduleReminders();
+  }
+
   async function setReminderEnabled(isEnabled) {
     isEnableRequested = isEnabled;
     if (isEnabled) {
@@ -87,6 +98,7 @@ export function createReminders({ store, services, t, onPermissionChange }) {
 
   return {
     rescheduleReminders,
+    forceReschedule,
     setReminderEnabled,
     stopReminders,
     isPermissionDenied: () => hasRequestedPermission && !isPermissionGranted,

@@ -24,12 +24,18 @@ export async function createSession({ user, services, t, onWriteRefused, onReadD
     onError: crashReporter.recordError,
   });
 
+  let wasOnline = true;
+  function resumeOnReconnect(isOnline) {
+    if (isOnline && !wasOnline) syncEngine.resumeSync();
+    wasOnline = isOnline;
+  }
+
   const subscriptions = [
     store.subscribeToChanges(notifyListeners),
     store.subscribeToChanges(reminders.rescheduleReminders),
-    device.subscribeToForeground(reminders.rescheduleReminders),
+    device.subscribeToForeground(reminders.forceReschedule),
     device.subscribeToForeground(syncEngine.resumeSync),
-    network.subscribeToStatus((isOnline) => isOnline && syncEngine.resumeSync()),
+    network.subscribeToStatus(resumeOnReconnect),
   ];
   reminders.rescheduleReminders();
 

@@ -13,6 +13,7 @@ export function createSessionManager({
   t,
   onSessionChange,
   onWriteRefused,
+  onForcedSignOut,
   onAccountDeleted,
   onFatalError,
 }) {
@@ -72,7 +73,10 @@ export function createSessionManager({
   }
 
   async function applyAuthUser(user) {
-    if (session && session.user.uid !== user?.uid) await closeSession({ isAccountDeleted: false });
+    if (session && session.user.uid !== user?.uid) {
+      await closeSession({ isAccountDeleted: false });
+      if (!user) onForcedSignOut();
+    }
     if (!user) return;
 
     await writeLastUser(storage, user).catch(recordError);
@@ -96,6 +100,13 @@ export function createSessionManager({
     };
   }
 
+  function signOut() {
+    return mutex.runExclusive(async () => {
+      await auth.signOut();
+      if (session) await closeSession({ isAccountDeleted: false });
+    });
+  }
+
   /** `credentials` is null when the last sign-in is recent. */
   function deleteAccount(credentials) {
     return mutex.runExclusive(async () => {
@@ -111,5 +122,5 @@ export function createSessionManager({
     });
   }
 
-  return { startManager, deleteAccount };
+  return { startManager, signOut, deleteAccount };
 }

@@ -6,7 +6,7 @@ import { Panel } from '@/components/Panel';
 import { PanelRow } from '@/components/PanelRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useSessionQuery } from '@/context/QueryContext';
-import { useServices } from '@/context/ServicesContext';
+import { useSessionManager } from '@/context/SessionContext';
 import { useShowSheet } from '@/context/SheetContext';
 import { useTheme } from '@/context/ThemeContext';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -14,11 +14,11 @@ import { DeleteAccountSheet } from './DeleteAccountSheet';
 export function AccountSection() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { auth } = useServices();
+  const sessionManager = useSessionManager();
   const showSheet = useShowSheet();
   const pendingCount = useSessionQuery('pendingCount');
   const { mutate: signOut } = useMutation({
-    mutationFn: () => auth.signOut(),
+    mutationFn: () => sessionManager.signOut(),
     meta: { errorKey: 'errors.unknown' },
   });
 

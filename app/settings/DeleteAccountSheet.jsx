@@ -9,7 +9,7 @@ import { SheetHeader } from '@/components/SheetHeader';
 import { TextField } from '@/components/TextField';
 import { useIsOnline } from '@/context/NetworkContext';
 import { useServices } from '@/context/ServicesContext';
-import { useDeleteAccount, useSession } from '@/context/SessionContext';
+import { useSession, useSessionManager } from '@/context/SessionContext';
 import { showErrorToast } from '@/context/toasts';
 import { getErrorKey } from '@/domain/ServiceError';
 import { useCampaigns } from '@/hooks/useCampaigns';
@@ -18,7 +18,7 @@ export function DeleteAccountSheet({ onClose }) {
   const { t } = useTranslation();
   const { auth, socialSignIn } = useServices();
   const { email, providerId } = useSession().user;
-  const deleteAccount = useDeleteAccount();
+  const { deleteAccount } = useSessionManager();
   const campaignCount = useCampaigns().length;
   const isOnline = useIsOnline();
   const [confirmation, setConfirmation] = useState('');

@@ -72,6 +72,12 @@ describe('sign-out', () => {
     expect(app.reminderScheduler.scheduled).toEqual([]);
   });
 
+  test('forced by Auth says that reminders have stopped', async () => {
+    const { auth } = await launchApp();
+    await simulateEvent(auth.signOut);
+    expect(screen.getByText(/reminders have stopped/)).toBeOnTheScreen();
+  });
+
   test('forced by Auth keeps a pending edit for the next sign-in', async () => {
     const app = await launchApp();
     app.database.refuseWrites();

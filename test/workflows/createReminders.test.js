@@ -33,6 +33,21 @@ test('drops the reminder of a campaign that was completed', async () => {
   expect(await getScheduled(app)).toEqual([]);
 });
 
+test('cancels nothing for an edit that leaves the plan unchanged', async () => {
+  const app = await startSession(ENABLED);
+  jest.spyOn(app.reminderScheduler, 'cancelAll');
+  await app.session.store.updateCampaign(CAMPAIGN.id, { notes: 'Edited' });
+  await flushAsyncWork();
+  expect(app.reminderScheduler.cancelAll).not.toHaveBeenCalled();
+});
+
+test('schedules an unchanged plan again on return to the foreground', async () => {
+  const app = await startSession(ENABLED);
+  await app.reminderScheduler.cancelAll();
+  app.device.enterForeground();
+  expect(await getScheduled(app)).toEqual([TODAYS_REMINDER]);
+});
+
 test('follows a time that another device set', async () => {
   const app = await startSession(ENABLED);
   app.server.seedSettings(USER.uid, { reminderEnabled: true, reminderTime: '20:30' });

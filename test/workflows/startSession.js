@@ -32,6 +32,7 @@ export async function startSession({ settings, prepareLaunch } = {}) {
     t: createI18n('en').t,
     onSessionChange: (session) => (app.session = session),
     onWriteRefused: () => {},
+    onForcedSignOut: () => {},
     onAccountDeleted: () => {},
     onFatalError: services.crashReporter.recordError,
   });
