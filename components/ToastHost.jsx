@@ -1,4 +1,4 @@
-/** Draws the toasts of context/toasts.js above the bottom bars and the keyboard. */
+/** Draws the toasts of context/toasts.js: errors at the top, and the others near the bottom. */
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,10 +9,13 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 
-const TOAST_TYPES = {
-  success: (toast) => <ToastCard icon="checkmark-circle" toast={toast} />,
-  error: (toast) => <ToastCard icon="alert-circle" toast={toast} />,
+const TYPE_TOKENS = {
+  success: { icon: 'checkmark-circle', fill: 'inverse', text: 'onInverse', accent: 'brandYellow' },
+  error: { icon: 'alert-circle', fill: 'danger', text: 'onDanger', accent: 'onDanger' },
 };
+
+const renderToast = (toast) => <ToastCard toast={toast} />;
+const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 /** These leave the floating button, and the Save bar above an open keyboard, free to tap. */
 const BOTTOM_OFFSET = 140;
@@ -24,8 +27,8 @@ export function ToastHost() {
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
     <Toast
-      config={TOAST_TYPES}
-      position="bottom"
+      config={TOAST_CONFIG}
+      topOffset={insets.top + 4}
       avoidKeyboard={false}
       bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
     />
@@ -33,8 +36,9 @@ export function ToastHost() {
 }
 
 /** The action is not `cancelable`, or the toast's swipe would take any tap that moves slightly. */
-function ToastCard({ icon, toast }) {
+function ToastCard({ toast }) {
   const { colors } = useTheme();
+  const { icon, fill, text, accent } = TYPE_TOKENS[toast.type];
   const { action } = toast.props;
 
   function runAction() {
@@ -47,17 +51,17 @@ function ToastCard({ icon, toast }) {
       aria-hidden={!toast.isVisible}
       style={[
         styles.toast,
-        { backgroundColor: colors.inverse, boxShadow: `0 4px 16px ${colors.shadow}` },
+        { backgroundColor: colors[fill], boxShadow: `0 4px 16px ${colors.shadow}` },
       ]}
     >
-      <Icon name={icon} color={colors.brandYellow} />
-      <AppText color={colors.onInverse} style={styles.message}>
+      <Icon name={icon} color={colors[accent]} />
+      <AppText color={colors[text]} style={styles.message}>
         {toast.text1}
       </AppText>
       {action && (
         <TextButton
           label={action.label}
-          color={colors.brandYellow}
+          color={colors[accent]}
           cancelable={false}
           onPress={runAction}
         />

@@ -7,7 +7,8 @@ const VISIBLE_WITH_ACTION_MS = 8000;
 
 function showToast(type, message, action) {
   const visibilityTime = action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS;
-  Toast.show({ type, text1: message, props: { action }, visibilityTime });
+  const position = type === 'error' ? 'top' : 'bottom';
+  Toast.show({ type, position, text1: message, props: { action }, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -5,6 +5,8 @@ import { useTheme } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 
+const MIN_COMPACT_AMOUNT = 1_000_000_000;
+
 /** The aqua card with one large amount. `children` are lines below the amount. */
 export function SummaryCard({ label, amount, style, children }) {
   const { colors } = useTheme();
@@ -15,7 +17,7 @@ export function SummaryCard({ label, amount, style, children }) {
     <View accessible style={[styles.card, { backgroundColor: colors.summaryTint }, style]}>
       <AppText>{label}</AppText>
       <AppText
-        variant={isNarrow ? 'compactTotal' : 'total'}
+        variant={isNarrow || amount >= MIN_COMPACT_AMOUNT ? 'compactTotal' : 'total'}
         testID="summary-amount"
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -9,6 +9,7 @@ const START_TIME = new Date('2027-03-10T09:41:00+09:00');
 /** Screen heights and safe-area insets by screen width. */
 const PHONES = {
   320: { height: 640, insets: { top: 24, bottom: 0 } },
+  360: { height: 780, insets: { top: 28, bottom: 16 } },
   390: { height: 844, insets: { top: 47, bottom: 24 } },
   430: { height: 932, insets: { top: 59, bottom: 34 } },
 };

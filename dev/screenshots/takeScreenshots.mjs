@@ -20,7 +20,7 @@ function listVariants() {
       for (const width of [320, 390]) variants.push({ language, colorScheme, width });
     }
   }
-  variants.push({ language: 'ko', colorScheme: 'light', width: 430 });
+  for (const width of [360, 430]) variants.push({ language: 'ko', colorScheme: 'light', width });
   variants.push({ language: 'en', colorScheme: 'light', width: 320, textPercent: 130 });
   return variants.map((variant) => ({ ...variant, name: Object.values(variant).join('-') }));
 }

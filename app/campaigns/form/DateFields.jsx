@@ -2,7 +2,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useVisitConflictMessage } from '@/app/campaigns/useVisitConflictMessage';
 import { useVisitTimePicker } from '@/app/campaigns/useVisitTimePicker';
 import { FieldMessage } from '@/components/FieldMessage';
@@ -89,8 +89,14 @@ function VisitField() {
           label={t('actions.clearField', { field: t('field.visitAt') })}
           color={colors.textMuted}
           onPress={() => field.onChange(null)}
+          style={styles.clearButton}
         />
       )}
     </SelectField>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target overlaps its neighbours, so that the date fits on one line.
+  clearButton: { marginLeft: -12, marginRight: -4 },
+});

@@ -3,9 +3,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import { FILTERS } from '@/domain/campaignList';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 export function FilterChips({ groups, selectedFilter, onSelect }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
 
   /** An empty group shows no count, which would be a false 0 during the first download. */
   function getLabel(filter) {
@@ -24,7 +26,8 @@ export function FilterChips({ groups, selectedFilter, onSelect }) {
       {FILTERS.map((filter) => (
         <Chip
           key={filter}
-          label={getLabel(filter)}
+          label={isNarrow ? t(`filter.${filter}`) : getLabel(filter)}
+          aria-label={getLabel(filter)}
           variant={filter === selectedFilter ? 'selected' : 'neutral'}
           aria-selected={filter === selectedFilter}
           onPress={() => onSelect(filter)}
