@@ -8,6 +8,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.TZ = 'Asia/Seoul';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const retrySetup = '<rootDir>/test/setup/retryEmulatorTests.js';
 
 /** Prefixes of the packages that ship untranspiled code or font files. */
 const TRANSFORMED_PACKAGES = [
@@ -28,6 +29,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: '<rootDir>/test/setup/TimeZoneEnvironment.js',
       testMatch: ['<rootDir>/test/**/*.test.js', '!**/test/services/**'],
+      setupFilesAfterEnv: [retrySetup],
       moduleNameMapper,
     },
     {
@@ -36,7 +38,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.jsx', '<rootDir>/test/services/**/*.test.js'],
       transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
       resolver: '<rootDir>/test/setup/resolver.js',
-      setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js'],
+      setupFilesAfterEnv: [retrySetup, '<rootDir>/test/setup/nativeModules.js'],
       moduleNameMapper,
     },
   ],

@@ -9,9 +9,6 @@ const TOMBSTONE = { deletedAt: 2000, updatedAt: 2000 };
 const DENIED = { name: 'ServiceError', reason: 'permissionDenied' };
 const UNREACHABLE = { name: 'ServiceError', reason: 'unreachable' };
 
-// The emulator can omit a write from a listener while a parallel test file closes one of its own.
-jest.retryTimes(2, { logErrorsBeforeRetry: true });
-
 function createMemoryAccount() {
   const server = createMemoryServer();
   const setDeletionMarker = () => server.markAccountDeleted(UID);
