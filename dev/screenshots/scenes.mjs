@@ -128,6 +128,7 @@ export const SCENES = {
       pressLabel(/성수 베이크|Seongsu/),
       pressLabel('step.paybackAt'),
     ],
+    'detail-step-date': [DETAIL, pressLabel(/^(날짜 수정|Change date):/)],
     'detail-offline': [OFFLINE, DETAIL, pressLabel('step.visitedAt')],
     'detail-cannot-text': [runAction('disableSms'), DETAIL, pressLabel('sms.send')],
     'detail-delete': [DETAIL, pressLabel('actions.delete')],
