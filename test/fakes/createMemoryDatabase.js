@@ -25,7 +25,7 @@ export function createMemoryDatabase(getAccount) {
   }
 
   function failListener(listener, reason) {
-    listener.unsubscribe();
+    listener.removeListener();
     listener.onError(new ServiceError(reason));
   }
 
@@ -118,19 +118,19 @@ export function createMemoryDatabase(getAccount) {
     subscribeToCollection(uid, collectionName, options) {
       const account = getAccount(uid);
       const changedPaths = new Set(account.documents.keys());
-      const listener = { ...options, account, collectionName, changedPaths, unsubscribe };
+      const listener = { ...options, account, collectionName, changedPaths, removeListener };
       function observeChanges(paths) {
         paths.forEach((path) => changedPaths.add(path));
         runAsync(() => sendSnapshot(listener));
       }
-      function unsubscribe() {
+      function removeListener() {
         listeners.delete(listener);
         account.observers.delete(observeChanges);
       }
       listeners.add(listener);
       account.observers.add(observeChanges);
       runAsync(() => sendSnapshot(listener));
-      return unsubscribe;
+      return removeListener;
     },
 
     restartConnection: async () => setNetworkState(networkState),
